@@ -1,0 +1,6 @@
+/** Holds the session token. */
+export interface Keychain {
+  readToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
