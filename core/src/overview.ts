@@ -44,6 +44,9 @@ export function cycleOverview({
   const { defaultCycleLength, defaultPeriodLength, pauseReason, hideFertileWindow } = profile;
   const history = { periods, today, defaultCycleLength, defaultPeriodLength };
   const cyclesInUse = validCycles(history);
+  const logsInUse = cyclesInUse.flatMap(({ start, nextStart }) =>
+    logsBetween(start, addDays(nextStart, -1)),
+  );
   return {
     history,
     ageBand: ageBandOf(profile.birthYear, yearOf(today)),
@@ -52,7 +55,7 @@ export function cycleOverview({
     estimate: pauseReason ? null : estimateCycle(history),
     cycles: recentCycles(history),
     cyclesInUse,
-    counts: countSymptoms(cyclesInUse, logsBetween(cyclesInUse[0]?.start ?? today, today)),
+    counts: countSymptoms(cyclesInUse, logsInUse),
     recentLogs: logsBetween(addDays(today, 1 - RECENT_DAYS), today).filter(hasEntries),
   };
 }

@@ -5,7 +5,7 @@ import { dayCountSchema, estimateSchema } from '../cycle/estimate';
 import { latestPeriod } from '../cycle/periods';
 import { RECENT_DAYS, type CycleOverview } from '../overview';
 import { symptomCountsSchema } from '../patterns/symptomCounts';
-import { dailyLogSchema } from '../records/dailyLog';
+import { dailyLogSchema, hasEntries } from '../records/dailyLog';
 import type { Period } from '../records/period';
 import { cycleSettingsSchema } from '../records/profile';
 
@@ -57,6 +57,7 @@ export function buildChatContext(overview: CycleOverview): ChatContext {
   // Even a cycle day gives a start date away, and Health data never leaves the phone.
   const withheld = unconfirmedHealthPeriods(overview).length > 0;
   const cycles = withheld ? [] : overview.cycles;
+  const logs = overview.recentLogs.filter(log => hasEntries({ ...log, note: '' }));
   return {
     ageBand: overview.ageBand,
     pauseReason: overview.pauseReason,
@@ -69,7 +70,7 @@ export function buildChatContext(overview: CycleOverview): ChatContext {
       endIsGuess,
     })),
     counts: withheld ? null : overview.counts,
-    recentLogs: overview.recentLogs.map(
+    recentLogs: logs.map(
       ({ date, flow, symptomIds, contraception, exercise, meals, travel, stress }) => ({
         date,
         flow,

@@ -1,4 +1,5 @@
 import type { AgeBand } from '../account/age';
+import { PERIOD_LENGTH } from '../records/profile';
 import type { Cycle } from './cycles';
 import type { Estimate } from './estimate';
 
@@ -17,6 +18,8 @@ export interface CareSign {
   days: number;
 }
 
+type Bleeding = Pick<Cycle, 'periodLength' | 'endIsGuess'>;
+
 interface CareFacts {
   ageBand: AgeBand;
   /** At their real lengths, outliers included. */
@@ -24,8 +27,14 @@ interface CareFacts {
   estimate: Estimate | null;
 }
 
-const daysKnownToBleed = ({ periodState, periodLength, cycleDay }: Estimate) =>
-  periodState === 'autoClosed' ? 0 : Math.min(periodLength, cycleDay);
+/** A guessed length passes the longest default only by the user's own "still bleeding". */
+const daysKnownToBleed = ({ periodLength, endIsGuess }: Bleeding) =>
+  endIsGuess && periodLength <= PERIOD_LENGTH.max ? 0 : periodLength;
+
+const bleedingSoFar = ({ periodState, periodLength, cycleDay }: Estimate): Bleeding => ({
+  periodLength: Math.min(periodLength, cycleDay),
+  endIsGuess: periodState === 'autoClosed',
+});
 
 export function findCareSigns({ ageBand, cycles, estimate }: CareFacts): CareSign[] {
   const usual = usualCycleRange(ageBand);
@@ -33,10 +42,8 @@ export function findCareSigns({ ageBand, cycles, estimate }: CareFacts): CareSig
   const shortest = Math.min(...lengths);
   const longest = Math.max(...lengths);
   const daysSinceStart = estimate ? estimate.cycleDay - 1 : 0;
-  const longestPeriod = Math.max(
-    estimate ? daysKnownToBleed(estimate) : 0,
-    ...cycles.filter(cycle => !cycle.endIsGuess).map(cycle => cycle.periodLength),
-  );
+  const periods = estimate ? [...cycles, bleedingSoFar(estimate)] : cycles;
+  const longestPeriod = Math.max(...periods.map(daysKnownToBleed));
 
   const checks: [CareSign['kind'], number, boolean][] = [
     ['noPeriod', daysSinceStart, daysSinceStart >= DAYS_WITHOUT_PERIOD],

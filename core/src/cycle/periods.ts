@@ -6,6 +6,9 @@ export const OVERLAP_MESSAGE = 'Overlaps an existing period.';
 const DAYS_HELD_OPEN = 10;
 const DAYS_HELD_AFTER_STILL_BLEEDING = 2;
 
+/** This cycle's and the last six. An import can bring years of starts whose ends nobody recalls. */
+const PERIODS_WORTH_ASKING_ABOUT = 7;
+
 /** What every cycle rule works from. The periods can be in any order. */
 export interface CycleHistory<P extends PeriodDates = PeriodDates> {
   periods: readonly P[];
@@ -84,11 +87,9 @@ export function openPeriod<P extends PeriodDates>(history: CycleHistory<P>): P |
   return period?.endDate === null ? period : undefined;
 }
 
-/** The newest period whose end is still a guess. */
+/** The newest recent period whose end is still a guess. */
 export const autoClosedPeriod = <P extends PeriodDates>(history: CycleHistory<P>): P | undefined =>
-  latestPeriod(
-    history.periods.filter(
-      period => period.endDate === null && periodExtent(period, history).state === 'autoClosed',
-    ),
-    history.today,
-  );
+  sortPeriods(history.periods)
+    .slice(-PERIODS_WORTH_ASKING_ABOUT)
+    .reverse()
+    .find(period => periodExtent(period, history).state === 'autoClosed');

@@ -63,7 +63,7 @@ export function countSymptoms(cycles: Cycle[], logs: readonly SymptomLog[]): Sym
     const seenInLeadUp = new Set<SymptomCount>();
     for (const log of logs.filter(({ date }) => date >= cycle.start && date < cycle.nextStart)) {
       const phase = phaseOn(log.date, spans) ?? 'luteal';
-      for (const count of log.symptomIds.map(countOf)) {
+      for (const count of new Set(log.symptomIds.map(countOf))) {
         count.days[phase] += 1;
         if (log.date >= leadUpStart) {
           count.daysBeforePeriods += 1;

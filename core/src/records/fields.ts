@@ -15,5 +15,6 @@ export const toStorableText = (text: string): string => text.replace(UNSTORABLE,
 export const textSchema = (maxLength: number) =>
   z
     .string()
-    .max(maxLength, `must be at most ${maxLength} characters`)
+    // zod's own `max` counts an emoji once, where a text field and `length` count it twice.
+    .refine(text => text.length <= maxLength, `must be at most ${maxLength} characters`)
     .refine(text => text === toStorableText(text), 'must not hold a NUL or a broken character');

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { joinMethods, splitMethods } from '../catalog/lifestyle';
+import { LIMITS } from '../limits';
 import { NO_ENTRIES, type LogEntries } from './dailyLog';
 
 /** `items` less one match for each of `removed`, so two equal walks stay two. */
@@ -39,7 +40,7 @@ function mergeNote(stored: string, base: string, edited: string): string {
 
 /**
  * Applies what changed from `base` to `edited` onto `stored`, so edits from two phones both
- * survive. Joined notes can pass the length limit: validate the result before storing it.
+ * survive. Joined notes and lists can pass their limits: validate the result before storing it.
  */
 export function mergeLogEdit(
   stored: LogEntries,
@@ -76,5 +77,19 @@ export function addEntries(log: LogEntries, added: Partial<LogEntries>): LogEntr
     travel: log.travel || Boolean(added.travel),
     stress: added.stress ?? log.stress,
     note: joinNotes(log.note, added.note ?? ''),
+  };
+}
+
+/** Fills in what a day lacks, as far as the limits allow. What the day already holds stays. */
+export function addMissingEntries(log: LogEntries, added: LogEntries): LogEntries {
+  const joined = addEntries(log, added);
+  return {
+    ...joined,
+    flow: log.flow ?? added.flow,
+    contraception: log.contraception ?? added.contraception,
+    stress: log.stress ?? added.stress,
+    exercise: joined.exercise.slice(0, LIMITS.itemsPerDay),
+    meals: joined.meals.slice(0, LIMITS.itemsPerDay),
+    note: joined.note.length <= LIMITS.noteLength ? joined.note : log.note,
   };
 }
