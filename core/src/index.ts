@@ -1,6 +1,7 @@
 export * from './account/age';
 export * from './account/exportFile';
 export * from './api';
+export * from './articles';
 export * from './catalog/lifestyle';
 export * from './catalog/symptomNouns';
 export * from './catalog/symptoms';
