@@ -89,9 +89,15 @@ export const logWriteSchema = dailyLogSchema.extend({
 });
 export type LogWrite = z.infer<typeof logWriteSchema>;
 
+/** A period made from Apple Health stays on the phone until the user confirms it. */
+export const periodWriteSchema = periodSchema.refine(period => period.source !== 'health', {
+  path: ['source'],
+  error: 'must be "manual" or "chat"',
+});
+
 /** Imported records. They only add: what the account already holds wins. */
 export const batchRequestSchema = z.object({
-  periods: z.array(periodSchema).max(LIMITS.recordsPerBatch),
+  periods: z.array(periodWriteSchema).max(LIMITS.recordsPerBatch),
   logs: z.array(dailyLogSchema).max(LIMITS.recordsPerBatch),
 });
 export type BatchRequest = z.infer<typeof batchRequestSchema>;
@@ -101,6 +107,11 @@ export interface BatchReply {
   periods: Period[];
   logs: DailyLog[];
 }
+
+export const syncQuerySchema = z.object({
+  /** The cursor of the last reply. */
+  since: z.coerce.number().pipe(z.int().min(0)).default(0),
+});
 
 export interface DeletedRecord {
   type: 'period' | 'message';

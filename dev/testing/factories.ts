@@ -1,14 +1,22 @@
 import { addDays, cycleOverview, isWithin, NO_ENTRIES } from '@tidewren/core';
 import type { ChatMessage, CycleHistory, DailyLog, Day, Period, Profile } from '@tidewren/core';
+import type { ProfileRequest } from '@tidewren/core';
 import { v4 as uuid } from 'uuid';
 
-export const aProfile = (changes: Partial<Profile> = {}): Profile => ({
-  uid: uuid(),
+export const anEmail = (): string => `${uuid()}@tidewren.test`;
+
+export const aProfileRequest = (changes: Partial<ProfileRequest> = {}): ProfileRequest => ({
   birthYear: 1998,
   region: 'US',
-  createdAt: '2026-01-01T09:00:00.000Z',
   defaultCycleLength: 28,
   defaultPeriodLength: 5,
+  ...changes,
+});
+
+export const aProfile = (changes: Partial<Profile> = {}): Profile => ({
+  ...aProfileRequest(),
+  uid: uuid(),
+  createdAt: '2026-01-01T09:00:00.000Z',
   pauseReason: null,
   hideFertileWindow: false,
   ...changes,

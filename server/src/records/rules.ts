@@ -1,0 +1,42 @@
+import { addEntries, logEntriesSchema, mergeLogEdit } from '@tidewren/core';
+import type { ChatMessage, DailyLog, LogWrite } from '@tidewren/core';
+import { ApiError, invalidField } from '../apiError';
+
+/** The day's log after an edit. It keeps the id that it was first stored with. */
+export function applyLogWrite(stored: DailyLog, { base, ...edited }: LogWrite): DailyLog {
+  const entries = mergeLogEdit(stored, base, edited);
+  const [issue] = logEntriesSchema.safeParse(entries).error?.issues ?? [];
+  if (issue) {
+    throw issue.path[0] === 'note'
+      ? new ApiError('note_too_long')
+      : invalidField(issue.path, issue.message);
+  }
+  return { ...edited, ...entries, id: stored.id };
+}
+
+/** An import only adds. A stored value wins, and so does one that adding would take past its limit. */
+export function addImportedLog(stored: DailyLog, imported: DailyLog): DailyLog {
+  const joined = addEntries(stored, imported);
+  const ifItFits = <Field extends keyof typeof joined>(field: Field) =>
+    logEntriesSchema.shape[field].safeParse(joined[field]).success ? joined[field] : stored[field];
+  return {
+    ...stored,
+    ...joined,
+    flow: stored.flow ?? imported.flow,
+    stress: stored.stress ?? imported.stress,
+    contraception: ifItFits('contraception'),
+    exercise: ifItFits('exercise'),
+    meals: ifItFits('meals'),
+    note: ifItFits('note'),
+  };
+}
+
+/** A copy sent before the user confirmed must not offer the same entries a second time. */
+export const reopensProposal = (stored: ChatMessage, sent: ChatMessage): boolean =>
+  stored.proposalState === 'confirmed' && sent.proposalState === 'pending';
+
+export function checkIdsAgree(path: { id: string }, record: { id: string }): void {
+  if (record.id !== path.id) {
+    throw invalidField(['id'], 'must be the id in the path');
+  }
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+/** The app's iOS bundle id and Android package. */
+export const APP_ID = 'app.tidewren';
+
+const required = z.string('is missing');
+const address = (protocol: RegExp, example: string) =>
+  required.pipe(z.url({ protocol, error: `must be an address like ${example}` }));
+const wholeNumber = z.string().regex(/^\d+$/, 'must be a whole number').transform(Number);
+const perMinute = wholeNumber.pipe(z.number().min(1, 'must be at least 1'));
+const list = z.string().transform(text => text.split(',').map(item => item.trim()));
+
+const APPLE_KEY_PARTS = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
+
+const environmentSchema = z
+  .object({
+    DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgresql://'),
+    SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+    MAIL_FROM: required,
+    PUBLIC_URL: address(/^https?$/, 'https://api.example.com'),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: wholeNumber.pipe(z.number().max(65535, 'must be at most 65535')).default(3000),
+    REQUESTS_PER_MINUTE: perMinute.default(2000),
+    CHATS_PER_MINUTE: perMinute.default(30),
+    TRUSTED_PROXIES: list.default([]),
+    APPLE_TEAM_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY: z.string().optional(),
+    ANDROID_CERT_FINGERPRINTS: list.default([]),
+  })
+  .superRefine((env, context) => {
+    // The team id alone is enough for links to open the app.
+    if (env.APPLE_KEY_ID || env.APPLE_PRIVATE_KEY) {
+      for (const name of APPLE_KEY_PARTS.filter(part => !env[part])) {
+        context.addIssue({ code: 'custom', path: [name], message: 'is missing' });
+      }
+    }
+  });
+
+/** Throws an error that names every setting that is missing or wrong. */
+export function readSettings(environment: Record<string, string | undefined>) {
+  const given = Object.entries(environment).filter(([, value]) => value);
+  const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new Error(error.issues.map(({ path, message }) => `${path} ${message}`).join('; '));
+  }
+  const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_PRIVATE_KEY: privateKey } = env;
+  return {
+    databaseUrl: env.DATABASE_URL,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    publicUrl: env.PUBLIC_URL.replace(/\/$/, ''),
+    host: env.HOST,
+    port: env.PORT,
+    requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    chatsPerMinute: env.CHATS_PER_MINUTE,
+    trustedProxies: env.TRUSTED_PROXIES,
+    appleTeamId: teamId,
+    appleKey: teamId && keyId && privateKey ? { teamId, keyId, privateKey } : null,
+    androidCertFingerprints: env.ANDROID_CERT_FINGERPRINTS,
+  };
+}
+
+export type Settings = ReturnType<typeof readSettings>;
