@@ -1,0 +1,35 @@
+import { isWithin, monthOf } from '@tidewren/core';
+import type { ChatMessage, DailyLog, Day, Month, Period, Profile } from '@tidewren/core';
+
+export interface RecordsState {
+  profile: Profile;
+  /** Oldest first. */
+  periods: Period[];
+  /** By month, so that a save copies little. Each month is oldest first. */
+  logs: Record<Month, DailyLog[]>;
+  /** Oldest first. */
+  messages: ChatMessage[];
+}
+
+type WithLogs = Pick<RecordsState, 'logs'>;
+
+export const logOn = ({ logs }: WithLogs, day: Day): DailyLog | undefined =>
+  logs[monthOf(day)]?.find(log => log.date === day);
+
+/** Oldest first, with both days included. */
+export function logsBetween({ logs }: WithLogs, first: Day, last: Day): DailyLog[] {
+  const firstMonth = monthOf(first);
+  const lastMonth = monthOf(last);
+  return Object.keys(logs)
+    .filter(month => month >= firstMonth && month <= lastMonth)
+    .sort()
+    .flatMap(month => logs[month] ?? [])
+    .filter(log => isWithin(log.date, first, last));
+}
+
+/** Oldest first. */
+export const allLogs = (state: WithLogs): DailyLog[] =>
+  logsBetween(state, '0000-01-01', '9999-12-31');
+
+/** Such a period stays on the phone. */
+export const isFromHealth = (period: Period): boolean => period.source === 'health';

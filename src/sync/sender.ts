@@ -1,0 +1,108 @@
+import type { Period } from '@tidewren/core';
+import { differenceBy } from 'es-toolkit/array';
+import { v4 as uuid } from 'uuid';
+import { hasErrorCode, type Api } from '../api';
+import type { RecordChanges } from '../store/records/changes';
+import { logOn } from '../store/records/records';
+import type { Notices } from './notices';
+import { pull } from './pull';
+import type { QueuedWrite } from './queue';
+import type { Replica } from './replica';
+import type { WriteOf } from './writes';
+
+/**
+ * Gives a function that sends one write and acts on the server's answer, a refusal included.
+ * When it rejects, the write is still queued.
+ */
+export function createSender(api: Api, replica: Replica, notices: Notices) {
+  /** Leaves out periods that the user has changed again since: the later write decides those. */
+  function tellTakenBack(queued: QueuedWrite, reason: 'overlap' | 'deleted', refused: Period[]) {
+    const changedLater = replica.queue
+      .all()
+      .filter(({ position }) => position > queued.position)
+      .flatMap(({ write }) => ('period' in write ? write.period.id : []));
+    const periods = refused.filter(({ id }) => !changedLater.includes(id));
+    if (periods.length > 0) {
+      notices.add({ id: uuid(), kind: 'periodsTakenBack', reason, periods });
+    }
+  }
+
+  async function askWhichNote(queued: QueuedWrite, write: WriteOf<'saveLog'>) {
+    await pull(api, replica);
+    if (replica.queue.has(queued)) {
+      const { date, note: mine } = write.log;
+      const theirs = logOn(replica.settled(), date)?.note ?? '';
+      notices.add({ id: uuid(), kind: 'notesTooLong', date, mine, theirs });
+      replica.rewrite(queued, { ...write, log: { ...write.log, note: write.base.note } });
+    }
+  }
+
+  /** Resolves with the records as the server now holds them. */
+  async function request(queued: QueuedWrite): Promise<RecordChanges> {
+    const { id: key, write } = queued;
+    switch (write.kind) {
+      case 'saveLog':
+        return { logs: [await api.records.putLog({ ...write.log, base: write.base }, key)] };
+
+      case 'savePeriod': {
+        const period = await api.records.putPeriod(write.period, key);
+        if (period) {
+          return { periods: [period] };
+        }
+        tellTakenBack(queued, 'deleted', [write.period]);
+        return { deleted: [{ type: 'period', id: write.period.id }] };
+      }
+
+      case 'deletePeriod':
+        await api.records.deletePeriod(write.period.id, key);
+        return { deleted: [{ type: 'period', id: write.period.id }] };
+
+      case 'changeSettings':
+        return { profile: await api.profile.changeSettings(write.change, key) };
+
+      case 'saveMessage': {
+        const message = await api.records.putMessage(write.message, key);
+        return message
+          ? { messages: [message] }
+          : { deleted: [{ type: 'message', id: write.message.id }] };
+      }
+
+      case 'clearMessages':
+        await api.records.deleteMessages(key);
+        // Only the server knows which went: after a lost reply, newer messages may have come.
+        await pull(api, replica);
+        return {};
+
+      case 'import': {
+        const stored = await api.records.addBatch(
+          { periods: write.periods, logs: write.logs },
+          key,
+        );
+        tellTakenBack(
+          queued,
+          'overlap',
+          differenceBy(write.periods, stored.periods, ({ id }) => id),
+        );
+        return stored;
+      }
+    }
+  }
+
+  return async function send(queued: QueuedWrite): Promise<void> {
+    const { write } = queued;
+    try {
+      replica.finish(queued, await request(queued));
+    } catch (error) {
+      if (write.kind === 'savePeriod' && hasErrorCode(error, 'period_overlap')) {
+        tellTakenBack(queued, 'overlap', [write.period]);
+        replica.finish(queued);
+      } else if (write.kind === 'saveLog' && hasErrorCode(error, 'note_too_long')) {
+        await askWhichNote(queued, write);
+      } else {
+        throw error;
+      }
+    }
+    // A write that kept failing has a notice under its own id.
+    notices.remove(queued.id);
+  };
+}

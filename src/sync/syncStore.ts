@@ -1,0 +1,161 @@
+import { NO_ENTRIES } from '@tidewren/core';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Api } from '../api';
+import type { Folder } from '../store/disk/folder';
+import { keepSaved } from '../store/disk/persisted';
+import type { Phone } from '../store/phone';
+import type { RecordActions } from '../store/records/actions';
+import { logOn } from '../store/records/records';
+import { createEngine } from './engine';
+import type { Notices, SyncNotice } from './notices';
+import type { Replica } from './replica';
+import { createScheduler } from './scheduler';
+
+export const DELETION = 'deletion';
+const DISK_NOTICE: SyncNotice = { id: 'disk', kind: 'diskFailing' };
+
+interface SyncFacts {
+  status: 'synced' | 'waiting' | 'offline';
+  unsentCount: number;
+  /** The first download has finished. */
+  hasPulled: boolean;
+  notices: SyncNotice[];
+  /** Pending until the server confirms it. Meanwhile nothing else is sent or pulled. */
+  deletion: 'none' | 'pending';
+}
+
+export interface SyncState extends SyncFacts {
+  /** Tries all that is waiting now: the disk, unsent writes, a pull, a deletion. Never rejects. */
+  retry(): Promise<void>;
+  /** Gives up the write of a `writeFailing` notice. */
+  discard(noticeId: string): void;
+  /** Answers a `notesTooLong` notice. */
+  keepNote(noticeId: string, choice: 'mine' | 'theirs'): void;
+  dismiss(noticeId: string): void;
+}
+
+interface SyncParts {
+  phone: Phone;
+  api: Api;
+  folder: Folder;
+  replica: Replica;
+  notices: Notices;
+  saveLog: RecordActions['saveLog'];
+  onErased(): Promise<void>;
+}
+
+/** Keeps an account in step with the server, and tells the screens how that is going. */
+export function startSync({ phone, api, folder, replica, notices, saveLog, onErased }: SyncParts) {
+  const { device, disk, lifecycle, timer } = phone;
+
+  const deletion = createStore(() => ({ isPending: false }));
+  keepSaved(deletion, folder, DELETION, z.object({ isPending: z.boolean() }));
+
+  const engine = createEngine({
+    api,
+    replica,
+    notices,
+    timer,
+    disk,
+    onDue: () => scheduler.request(),
+  });
+  const scheduler = createScheduler({
+    round: (): Promise<void> =>
+      deletion.getState().isPending ? api.account.erase().then(onErased) : engine.round(),
+    isOnline: () => device.getState().online,
+    timer,
+  });
+
+  function facts(): SyncFacts {
+    const unsentCount = replica.unsent.getState().count;
+    const { hasPulled } = replica.progress.getState();
+    const isBehind = unsentCount > 0 || !hasPulled || scheduler.health.getState().isFailing;
+    const onlineStatus = isBehind ? 'waiting' : 'synced';
+    return {
+      status: device.getState().online ? onlineStatus : 'offline',
+      unsentCount,
+      hasPulled,
+      notices: notices.store.getState().all,
+      deletion: deletion.getState().isPending ? 'pending' : 'none',
+    };
+  }
+
+  async function retry() {
+    await disk.flush();
+    engine.endWaits();
+    scheduler.endBackoff();
+    await scheduler.request();
+  }
+
+  function discard(noticeId: string) {
+    const queued = replica.queue.all().find(({ id }) => id === noticeId);
+    if (queued) {
+      replica.finish(queued);
+      void scheduler.request();
+    }
+    notices.remove(noticeId);
+  }
+
+  function keepNote(noticeId: string, choice: 'mine' | 'theirs') {
+    const notice = notices.find(noticeId);
+    if (notice?.kind === 'notesTooLong' && choice === 'mine') {
+      const log = logOn(replica.records.getState(), notice.date) ?? NO_ENTRIES;
+      saveLog(notice.date, { ...log, note: notice.mine }, 'manual', {
+        ...log,
+        note: notice.theirs,
+      });
+    }
+    notices.remove(noticeId);
+  }
+
+  const store = createStore<SyncState>(() => ({
+    ...facts(),
+    retry,
+    discard,
+    keepNote,
+    dismiss: notices.remove,
+  }));
+
+  function refresh() {
+    const next = { ...store.getState(), ...facts() };
+    if (!shallow(next, store.getState())) {
+      store.setState(next);
+    }
+  }
+
+  const sources = [
+    device,
+    deletion,
+    notices.store,
+    replica.unsent,
+    replica.progress,
+    scheduler.health,
+  ];
+  const watchers = [
+    ...sources.map(source => source.subscribe(refresh)),
+    replica.unsent.subscribe((now, before) => now.count > before.count && scheduler.request()),
+    device.subscribe((now, before) => now.online && !before.online && retry()),
+    lifecycle.watch(activity => activity === 'active' && retry()),
+    disk.health.subscribe(({ failures }) =>
+      failures > 0 ? notices.add(DISK_NOTICE) : notices.remove(DISK_NOTICE.id),
+    ),
+  ];
+  void retry();
+
+  return {
+    store,
+
+    requestDeletion(): Promise<void> {
+      deletion.setState({ isPending: true });
+      return retry();
+    },
+
+    stop() {
+      watchers.forEach(stopWatching => stopWatching());
+      scheduler.stop();
+      engine.endWaits();
+    },
+  };
+}
