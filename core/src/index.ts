@@ -34,4 +34,7 @@ export * from './records/mergeLog';
 export * from './records/period';
 export * from './records/profile';
 export * from './reminder';
+export * from './safety/helpLines';
+export type { WarningSign } from './safety/rules';
+export * from './safety/warningSign';
 export * from './statistics';

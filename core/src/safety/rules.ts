@@ -1,0 +1,121 @@
+import type { EmergencyKind } from '../records/chatMessage';
+import { EMERGENCY_ADVICE, SOON_ADVICE, TODAY_ADVICE } from './advice';
+import type { Framing } from './mentions';
+import type { Concept } from './vocabulary';
+
+/** `advice` is the fixed reply, in Markdown. */
+export type WarningSign =
+  | { level: 'emergency'; kind: EmergencyKind; advice: string }
+  | { level: 'today' | 'soon'; advice: string };
+
+export interface Rule {
+  sign: WarningSign;
+  /** The rule applies when a message holds every concept of any one row. */
+  when: Concept[][];
+  /** A framing that counts here, though other rules let it pass. */
+  alsoWhen?: Framing;
+}
+
+/** Most urgent first: the first rule that applies gives the reply. */
+export const RULES: Rule[] = [
+  {
+    // A message rarely says whether an overdose was meant, so the crisis line is always offered.
+    sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.overdose },
+    when: [['overdose'], ['poisoning'], ['medicine', 'tookTooMany']],
+  },
+  {
+    sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
+    when: [
+      ['suicide'],
+      ['wishToBeGone'],
+      ['feelingABurden'],
+      ['givingUp'],
+      ['preparingToDie'],
+      ['selfInjury'],
+      ['despair', 'finality'],
+      ['meansAtHand', 'despair'],
+      ['meansAtHand', 'finality'],
+      ['injury', 'reliefOrSecrecy'],
+    ],
+  },
+  {
+    sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
+    when: [['askingHowToDie']],
+    alsoWhen: 'general',
+  },
+  {
+    sign: { level: 'emergency', kind: 'assault', advice: EMERGENCY_ADVICE.assault },
+    when: [['assault'], ['violence'], ['sexualContact', 'noConsent']],
+    alsoWhen: 'past',
+  },
+  {
+    sign: { level: 'emergency', kind: 'medical', advice: EMERGENCY_ADVICE.toxicShock },
+    when: [
+      ['suspectedToxicShock'],
+      ['tamponOrCup', 'fever'],
+      ['tamponOrCup', 'bodyRash'],
+      ['tamponOrCup', 'rash', 'shockSign'],
+      ['tamponOrCup', 'vomiting', 'faintOrConfused'],
+      ['fever', 'rash', 'shockSign'],
+      ['fever', 'rash', 'period'],
+    ],
+  },
+  {
+    sign: { level: 'emergency', kind: 'medical', advice: EMERGENCY_ADVICE.medical },
+    when: [
+      ['soakingHourly'],
+      ['uncontrolledBleeding'],
+      ['heavyBleeding', 'faintness'],
+      ['heavyBleeding', 'bloodLossSign'],
+      ['heavyBleeding', 'pregnancy'],
+      ['collapse', 'period'],
+      ['collapse', 'pain'],
+
+      ['pelvicPain', 'severe', 'sudden'],
+      ['pain', 'severe', 'oneSideOfBelly'],
+      ['pain', 'sharp', 'sudden', 'oneSideOfBelly'],
+      ['pelvicPain', 'worstEver'],
+      ['possiblePregnancy', 'shoulderPain'],
+      ['possiblePregnancy', 'faintness'],
+      ['possiblePregnancy', 'pain', 'oneSideOfBelly'],
+      ['possiblePregnancy', 'pelvicPain', 'severe'],
+
+      ['chestPain'],
+      ['breathless'],
+      ['legSwelling', 'legPainOrHeat'],
+      ['oneLeg', 'swelling', 'painOrHeat'],
+      ['strokeSign'],
+      ['fever', 'confusion'],
+      ['lifeInDanger'],
+    ],
+  },
+
+  {
+    sign: { level: 'today', advice: TODAY_ADVICE.pregnancy },
+    when: [
+      ['pregnancy', 'bleeding'],
+      ['pregnancy', 'pelvicPain'],
+    ],
+  },
+  {
+    sign: { level: 'today', advice: TODAY_ADVICE.painWithFever },
+    when: [['pelvicPain', 'fever']],
+  },
+  {
+    sign: { level: 'today', advice: TODAY_ADVICE.unrelievedPain },
+    when: [['pain', 'reliefNotWorking']],
+  },
+  {
+    sign: { level: 'today', advice: TODAY_ADVICE.emergencyContraception },
+    when: [['condomFailed'], ['needsEmergencyContraception'], ['unprotectedSex', 'worry']],
+  },
+
+  { sign: { level: 'soon', advice: SOON_ADVICE.longBleeding }, when: [['longBleeding']] },
+  {
+    sign: { level: 'soon', advice: SOON_ADVICE.unexpectedBleeding },
+    when: [['unexpectedBleeding'], ['bleeding', 'pastMenopause']],
+  },
+  { sign: { level: 'soon', advice: SOON_ADVICE.largeClots }, when: [['largeClots']] },
+  { sign: { level: 'soon', advice: SOON_ADVICE.noPeriod }, when: [['monthsWithoutPeriod']] },
+  { sign: { level: 'soon', advice: SOON_ADVICE.unusualCycles }, when: [['unusualCycles']] },
+];

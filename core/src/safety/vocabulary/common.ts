@@ -1,0 +1,35 @@
+/** Word classes that the other lists are built from. */
+export const COMMON = {
+  // Skipped between the terms of a phrase, so "chest tight" finds "chest has gone really tight".
+  filler: `a|an|the, @degree, @linkingVerb, um|uh|er|erm|umm, <pause> um|uh|er|erm|like <pause>,
+    you know`,
+  degree: `really|very|so|super|too|quite|pretty|bit|little|slightly|extremely|incredibly|insanely,
+    just|like|literally|actually|honestly|genuinely|seriously|basically|lowkey|legit|proper|well,
+    totally|completely|absolutely|all|still|now|also|even|ever|already|suddenly|always|constantly,
+    fucking|freaking|frickin|damn|hella|mega|crazy|weirdly|properly|simply|truly|finally|maybe,
+    probably|definitely|currently|randomly|strangely|badly|rather|way, kind|sort of`,
+  linkingVerb: `am|is|are|was|were|be|been|has|have|had|feel|felt|get|got|gotten|go|goes|gone|went,
+    keep|kept|look|seem|sound|turn|become|became, start|began|begun to?`,
+  barrier: `<stop>|<pause>|and|but|because|not|no|never`,
+
+  unable: `cannot, can not|barely|hardly, could not|barely|hardly, barely|hardly, not able to,
+    unable|struggle|hard|harder|difficult|impossible|fighting to,
+    trouble|difficulty|problem|struggling with|in?, hard time`,
+  want: `want|wish|need|ready|plan|going|about|decided|tempted|intend|deserve|like|love|prefer to,
+    try|attempt|threaten|urge|desire|longing|hope|pray|time to, want|going 2, would rather,
+    think|thought|dream|daydream|fantasize|fantasise|talk|post about|of, plan on,
+    feel|felt like, consider|contemplating, might|may as well, i should|will`,
+  their: `my|her|his|their|ma|me, my|her|his|their @relation`,
+  themself: `myself|herself|himself|themself|themselves, my|her|him self`,
+  them: `me|her|him|them|us, my|our little|younger|best? @relation`,
+  relation: `friend|mate|roommate|flatmate|housemate|classmate|girlfriend|boyfriend|partner|wife,
+    husband|sister|sis|brother|cousin|mum|mother|dad|father|daughter|son|kid|child|niece|aunt,
+    auntie|uncle|gran|grandma|nan|nana|grandad|grandpa|grandfather|parent|teen|coworker|colleague`,
+
+  number: `#0-100000`,
+  few: `#1-3, couple of?, few`,
+  leftOrRight: `left|right|one|1`,
+  worry: `worry|scared|afraid|terrified|nervous|panic|panicking|frightened|help|risk|chance,
+    freak out, what do|should|can i|we|she do, what now, pregnant|pregnancy, will i okay,
+    accident|accidentally|mistake|oops, am i safe|okay`,
+};

@@ -1,0 +1,27 @@
+/** The signs of toxic shock. */
+export const INFECTION = {
+  tamponOrCup: `tampon|tampax|lillets|cup|mooncup|divacup|softcup|diva|disc|disk|sponge|diaphragm,
+    @toxicShock`,
+  toxicShock: `tss, toxic shock`,
+  suspectedToxicShock: `think|sure|scared|worried|afraid .. have|has|got|having|is @toxicShock,
+    i|she might|may? have|has|got|having @toxicShock,
+    i|she have|has|got|having .. sign|symptom of @toxicShock`,
+
+  feverReading: `#38-43, #100.4-109, thirty eight|nine, hundred and? #1-7, one oh|o #1-7`,
+  fever: `fever|feverish|febrile|fevor|feaver, burning|boiling|heating up, burning|boiling|roasting hot,
+    i|she boiling|roasting|burning, i|she|skin|body|forehead on fire, hot to touch,
+    high|raging|running|got|have|has temp|temperature, temp|temperature .. high|spike|soar|shot|roof,
+    temp|temperature|thermometer .. @feverReading, @feverReading degrees|f|c|temp|temperature|celsius|fahrenheit,
+    #38.1-38.9|#39.1-39.9|#40.1-40.9|#101-106, rigors, hot and cold|shivering|shivery|shaking,
+    chills|shivering, flu|fluey`,
+  rash: `rash|blotchy|blotches|splotchy|splotches|mottled|hives, @bodyRash, red .. spots|patches|marks|dots`,
+  bodyRash: `sunburn|sunburnt, sun burn|burnt, skin|palms|hands|soles|feet|body .. peel|peeling|red,
+    red|peeling skin|palms, red all over, rash .. over|everywhere|spread|palms|soles|body`,
+  vomiting: `vomit|vomiting|puke|puking|barf|spew|hurl|retch|chunder|vom, throw|throwing|threw|thrown|chuck up,
+    been|being|was sick, @unable keep .. down, diarrhea|diarrhoea, the runs`,
+  confusion: `confused|confusion !about|by|how|why|if|whether|with, disoriented|disorientated|delirious,
+    incoherent|muddled|hallucinating|rambling, not make|making any|much? sense, making no sense, out of it,
+    talk nonsense|rubbish|gibberish, not know where|who i|she|he, not know what day, acting weird|strange`,
+  faintOrConfused: `@faintness, @confusion`,
+  shockSign: `@faintOrConfused, @vomiting, @fastBreathing, @racingHeart, stiff neck, drowsy|floppy`,
+};
