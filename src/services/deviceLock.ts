@@ -1,6 +1,6 @@
 /** The phone's own biometrics or passcode. */
 export interface DeviceLock {
-  /** False when the phone has no passcode. */
+  /** False when the phone has no passcode, and on Android 10 or older. */
   isAvailable(): Promise<boolean>;
   /** Stores the secret that `unlock` reads. The phone may ask the user to confirm. */
   enable(prompt: string): Promise<void>;
