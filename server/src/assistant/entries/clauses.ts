@@ -1,0 +1,106 @@
+import { has, is, isContent, textsOf, type Role, type Term } from './terms';
+import { PAST_VERBS, PRESENT_VERBS } from './vocabulary/grammar';
+
+/** From the strongest break to the weakest. */
+export const JOINTS = ['stop', 'but', 'because', 'and', 'comma'] as const satisfies Role[];
+
+/** Each of these colours all that follows it, so it opens a clause even with no punctuation. */
+const OPENING_CUES: Role[] = ['question', 'supposing', 'plan', 'command'];
+const SUBJECTS: Role[] = ['self', 'person'];
+
+export interface Clause {
+  /** Without the joint that leads up to the clause. */
+  terms: Term[];
+  /** The words and marks between the clause before and this one. */
+  joint: Term[];
+}
+
+export function tenseOf({ terms }: Clause): 'past' | 'present' | undefined {
+  const verb = textsOf(terms).find(text => PAST_VERBS.has(text) || PRESENT_VERBS.has(text));
+  if (verb === undefined) {
+    return undefined;
+  }
+  return PAST_VERBS.has(verb) ? 'past' : 'present';
+}
+
+/** The first term that is more than an "okay so" or a "my". */
+export const headOf = ({ terms }: Clause): Term | undefined =>
+  terms.find(term => !is(term, 'filler', 'mild', 'strong', 'only', 'again'));
+
+export const startsSentence = ({ joint, terms }: Clause): boolean =>
+  has(joint, 'stop') || (joint[0] ?? terms[0])?.index === 0;
+
+/** "and today", "again on Monday" */
+export const isOnlyDays = ({ terms }: Clause): boolean =>
+  has(terms, 'day') &&
+  terms.every(term => is(term, 'day', 'filler', 'preposition', 'again', 'between', 'strong'));
+
+function opensClause(term: Term, previous: Term | undefined, next: Term | undefined): boolean {
+  if (is(term, ...OPENING_CUES)) {
+    return true;
+  }
+  const isSubject = term.words[0]?.text === 'i' || is(term, 'self');
+  const isOtherSubject = is(term, 'person') && is(next, 'verb', 'feel');
+  return (
+    (isSubject || isOtherSubject) &&
+    !is(previous, 'subordinator', 'setting', 'opener', 'habit', 'general', ...OPENING_CUES)
+  );
+}
+
+function splitAtEveryJoint(terms: Term[]): Clause[] {
+  let current: Clause = { terms: [], joint: [] };
+  const pieces = [current];
+  for (const term of terms) {
+    const isJoint = is(term, ...JOINTS);
+    const isBreak = isJoint || opensClause(term, terms[term.index - 1], terms[term.index + 1]);
+    if (isBreak && current.terms.length > 0) {
+      current = { terms: [], joint: [] };
+      pieces.push(current);
+    }
+    (isJoint ? current.joint : current.terms).push(term);
+  }
+  return pieces;
+}
+
+const hasVerb = (clause: Clause) =>
+  has(clause.terms, 'verb', 'feel') || tenseOf(clause) !== undefined;
+
+/** Whether `right` only adds to a list in `left`, as in "cramps and bloating yesterday". */
+function continuesList(left: Clause, right: Clause): boolean {
+  const head = headOf(right);
+  const isAnd = has(right.joint, 'and');
+  if (has(right.joint, 'stop', 'but', 'because') || is(head, 'opener', ...OPENING_CUES)) {
+    return false;
+  }
+  if (isOnlyDays(left)) {
+    return true;
+  }
+  const endsWithDay = is(left.terms.at(-1), 'day');
+  if (isOnlyDays(right)) {
+    return endsWithDay ? !has(right.joint, 'comma') : !isAnd && !has(left.terms, 'day');
+  }
+  if (right.joint.length === 0 || endsWithDay || is(head, 'day', 'request', ...SUBJECTS)) {
+    return false;
+  }
+  if (has(right.terms, 'day') && has(left.terms, 'day')) {
+    return false;
+  }
+  if (hasVerb(right)) {
+    return isAnd && !hasVerb(left) && isContent(head);
+  }
+  return isAnd || has(left.terms, 'comma') || !has(right.terms, 'day', 'habit', 'general');
+}
+
+/** The last clause of a message that ends in a mark has that joint and no terms. */
+export function toClauses(terms: Term[]): Clause[] {
+  const clauses: Clause[] = [];
+  for (const piece of splitAtEveryJoint(terms)) {
+    const last = clauses.at(-1);
+    if (last && continuesList(last, piece)) {
+      last.terms.push(...piece.joint, ...piece.terms);
+    } else {
+      clauses.push(piece);
+    }
+  }
+  return clauses;
+}

@@ -1,0 +1,136 @@
+import {
+  addDays,
+  addMonths,
+  daysFromTo,
+  isDay,
+  laterDay,
+  monthOf,
+  weekdayOf,
+  type Day,
+} from '@tidewren/core';
+import { en } from 'chrono-node';
+import { has, is, isContent, numbersOf, termsBetween, textsOf, type Term } from './terms';
+import { WEEKDAYS, type DAY_PHRASES } from './vocabulary/time';
+
+/** Each day of a range becomes a card to confirm, so a longer range keeps its last week. */
+const LONGEST_RANGE = 7;
+
+/** One or more day phrases that belong together: "Monday and Tuesday", "since Friday". */
+export interface When {
+  /** The first of its phrases. */
+  term: Term;
+  /** Oldest first. Empty for a time that is no day, such as "last year". May hold future days. */
+  days: Day[];
+  /** Where it begins, also when a long range was cut. */
+  firstDay: Day | undefined;
+}
+
+interface Anchors {
+  today: Day;
+  /** The day that the message spoke of last, which "the next day" counts from. */
+  lastNamed: Day;
+}
+
+function parseDate(text: string, today: Day): Day[] {
+  const reference = { instant: new Date(`${today}T12:00Z`), timezone: 0 };
+  // "3/8" is read both ways, since the server does not know the user's region.
+  const readings = [en.casual, en.GB]
+    .flatMap(parser => parser.parseDate(text, reference)?.toISOString().slice(0, 10) ?? [])
+    .filter(isDay)
+    .sort();
+  const day = readings.findLast(reading => reading <= today) ?? readings[0];
+  return day ? [day] : [];
+}
+
+function latestWeekday(weekday: number, today: Day): Day {
+  return addDays(today, -((weekdayOf(today) - weekday + 7) % 7));
+}
+
+function countIn(term: Term): number {
+  const texts = textsOf([term]);
+  const vague = texts.includes('couple') ? 2 : 3;
+  return numbersOf(term)[0] ?? vague;
+}
+
+type Resolver = (term: Term, anchors: Anchors) => Day[];
+
+const RESOLVERS: Record<keyof typeof DAY_PHRASES, Resolver> = {
+  today: (_, { today }) => [today],
+  yesterday: (_, { today }) => [addDays(today, -1)],
+  lastNight: (_, { today }) => [addDays(today, -1)],
+  twoDaysAgo: (_, { today }) => [addDays(today, -2)],
+  dayBefore: (_, { lastNamed }) => [addDays(lastNamed, -1)],
+  dayAfter: (_, { lastNamed }) => [addDays(lastNamed, 1)],
+  future: (_, { today }) => [addDays(today, 1)],
+  longAgo: () => [],
+  ago: (term, { today }) =>
+    parseDate(textsOf([term]).join(' ').replace('night', 'day').replace('back', 'ago'), today),
+  date: (term, { today }) => parseDate(textsOf([term]).join(' ').replace(' the ', ' '), today),
+  weekday: (term, { today }) => {
+    const texts = textsOf([term]);
+    const weekday = WEEKDAYS.findIndex(
+      name => texts.includes(name) || texts.includes(name.slice(0, 3)),
+    );
+    return [latestWeekday(weekday, texts.includes('last') ? addDays(today, -1) : today)];
+  },
+  weekend: (_, { today }) => {
+    const saturday = latestWeekday(6, today);
+    return [saturday, addDays(saturday, 1)];
+  },
+  dayOfMonth: (term, { today }) =>
+    [monthOf(today), addMonths(monthOf(today), -1)]
+      .map(month => `${month}-${String(countIn(term)).padStart(2, '0')}`)
+      .filter(day => isDay(day) && day <= today)
+      .slice(0, 1),
+  lastDays: (term, { today }) => parseDate(`${Math.ceil(countIn(term)) - 1} days ago`, today),
+};
+
+const isResolvable = (role: string): role is keyof typeof RESOLVERS => role in RESOLVERS;
+
+const resolve = (term: Term, anchors: Anchors): Day[] =>
+  term.roles.filter(isResolvable).flatMap(role => RESOLVERS[role](term, anchors));
+
+function toWhen(terms: Term[], group: [Term, ...Term[]], anchors: Anchors): When {
+  const [term] = group;
+  const named = [...new Set(group.flatMap(each => resolve(each, anchors)))].sort();
+  const [firstDay] = named;
+  const lead = terms.findLast(other => other.index < term.index && !is(other, 'filler'));
+  const runsToToday = is(lead, 'since') || has(group, 'lastDays');
+  const isRange =
+    runsToToday ||
+    is(lead, 'between') ||
+    has(termsBetween(terms, term, group.at(-1) ?? term), 'until');
+  const lastDay = runsToToday ? anchors.today : named.at(-1);
+
+  return isRange && firstDay && lastDay
+    ? {
+        term,
+        firstDay,
+        days: daysFromTo(laterDay(firstDay, addDays(lastDay, 1 - LONGEST_RANGE)), lastDay),
+      }
+    : { term, firstDay, days: named };
+}
+
+/** The times that a clause names, in the order in which it names them. */
+export function findWhens(terms: Term[], anchors: Anchors): When[] {
+  const groups: [Term, ...Term[]][] = [];
+  terms.forEach((term, index) => {
+    // "the first time" and "the second pill" are not days of the month.
+    if (
+      !is(term, 'day') ||
+      (is(term, 'dayOfMonth') &&
+        terms[index + 1]?.senses.length === 0 &&
+        isContent(terms[index + 1]))
+    ) {
+      return;
+    }
+    const group = groups.at(-1);
+    const gap = group && termsBetween(terms, group.at(-1) ?? term, term);
+    if (gap?.every(other => is(other, 'and', 'comma', 'until', 'again', 'preposition', 'filler'))) {
+      group?.push(term);
+    } else {
+      groups.push([term]);
+    }
+  });
+  return groups.map(group => toWhen(terms, group, anchors));
+}

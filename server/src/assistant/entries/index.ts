@@ -1,0 +1,1 @@
+export { mentionedSymptoms, readEntries } from './readEntries';

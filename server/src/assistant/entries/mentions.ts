@@ -1,0 +1,88 @@
+import { JOINTS, type Clause } from './clauses';
+import { isDenied, isLacking } from './negation';
+import { findLinks } from './pairs';
+import { is, isContent, isName, type Sense, type Term } from './terms';
+import { SYMPTOM_WORDINGS } from './vocabulary';
+import type { Meaning } from './vocabulary/wording';
+
+/** A place where the message speaks of something that can be logged. */
+export interface Mention {
+  meaning: Meaning;
+  /** The term that decides its clause and its day. */
+  anchor: Term;
+  /** All the terms that say it. */
+  terms: Term[];
+  clause: Clause;
+  /** Said not to be there, or to be over. */
+  isDenied: boolean;
+}
+
+/** True of "low" in "feeling a bit low today", and not in "low battery" or "my battery is low". */
+function isFelt(terms: Term[], term: Term): boolean {
+  const lead = terms
+    .slice(0, term.index)
+    .findLast(
+      other =>
+        is(other, 'feel', 'article') ||
+        !is(other, 'mild', 'strong', 'filler', 'only', 'again', 'day', 'verb', 'negation'),
+    );
+  const next = terms[term.index + 1];
+  return (
+    (!lead || is(lead, 'feel', 'self', 'me', 'or', 'request', 'habit', ...JOINTS)) &&
+    (!next || isName(next) || !(isContent(next) || is(next, 'article')))
+  );
+}
+
+export function findMentions(terms: Term[], clauses: Clause[]): Mention[] {
+  const links = findLinks(terms);
+  const details = new Set(links.map(link => link.detail));
+  const topics = new Set(links.map(link => link.topic));
+
+  function meansAlone(term: Term, { part }: Sense): boolean {
+    switch (part) {
+      case 'names':
+        return true;
+      case 'feelings':
+        return !topics.has(term) && isFelt(terms, term);
+      case 'lackOf':
+        return !topics.has(term) && isLacking(terms, term);
+      default:
+        return false;
+    }
+  }
+
+  const alone = terms
+    .filter(term => !details.has(term))
+    .flatMap(term =>
+      term.senses
+        .filter(sense => meansAlone(term, sense))
+        .map(({ meaning, part }) => ({
+          meaning,
+          anchor: term,
+          terms: [term],
+          isDenied: part !== 'lackOf' && isDenied(terms, [term], meaning),
+        })),
+    );
+  const linked = links.map(({ topic, detail, sense: { meaning, pair } }) => ({
+    meaning,
+    anchor: pair?.isOutcome ? topic : detail,
+    terms: [topic, detail],
+    isDenied: isDenied(terms, [topic, detail], meaning),
+  }));
+
+  const clauseOf = new Map(clauses.flatMap(clause => clause.terms.map(term => [term, clause])));
+  return [...alone, ...linked]
+    .sort((a, b) => a.anchor.index - b.anchor.index)
+    .flatMap(found => {
+      const clause = clauseOf.get(found.anchor);
+      return clause ? turnedIfOpposite({ ...found, clause }) : [];
+    });
+}
+
+/** To deny having slept well is to report a restless night. */
+function turnedIfOpposite(mention: Mention): Mention {
+  const { meaning } = mention;
+  const id =
+    mention.isDenied && meaning.kind === 'symptom' && SYMPTOM_WORDINGS[meaning.id].opposite;
+  return id ? { ...mention, meaning: { kind: 'symptom', id }, isDenied: false } : mention;
+}

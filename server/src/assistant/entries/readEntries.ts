@@ -1,0 +1,79 @@
+import type { Day, ProposedLog, SymptomId } from '@tidewren/core';
+import { toClauses } from './clauses';
+import { applyCorrections } from './corrections';
+import { dateMentions } from './dating';
+import { timeActivities } from './exercise';
+import { findNote, mealText } from './freeText';
+import { findMentions, type Mention } from './mentions';
+import { gatherByDay } from './proposals';
+import { ownReports } from './stance';
+import { has, toTerms } from './terms';
+
+function parse(message: string) {
+  const terms = applyCorrections(toTerms(message));
+  const clauses = toClauses(terms);
+  return { terms, clauses, mentions: findMentions(terms, clauses) };
+}
+
+function stressLevel({ anchor, clause }: Mention): number {
+  const near = clause.terms.filter(term => Math.abs(term.index - anchor.index) <= 2);
+  if (has(near, 'mild')) {
+    return 1;
+  }
+  return has(near, 'strong') ? 3 : 2;
+}
+
+/** The entries that a message reports, as one proposal a day, oldest first. */
+export function readEntries(message: string, today: Day): ProposedLog[] {
+  const { terms, clauses, mentions } = parse(message);
+  const reports = new Set(ownReports(clauses).flatMap(clause => clause.terms));
+  const reported = mentions.filter(
+    mention => !mention.isDenied && mention.terms.every(term => reports.has(term)),
+  );
+  const activities = timeActivities(terms, reported);
+
+  function entryOf(mention: Mention): Omit<ProposedLog, 'date'> | undefined {
+    const { kind, id } = mention.meaning;
+    switch (kind) {
+      case 'symptom':
+        return { symptomIds: [id] };
+      case 'flow':
+        return { flow: id };
+      case 'period':
+        return { period: id };
+      case 'contraception':
+        return { contraception: id };
+      case 'travel':
+        return { travel: true };
+      case 'stress':
+        return { stress: stressLevel(mention) };
+      case 'exercise': {
+        const minutes = activities.get(mention);
+        return minutes === undefined ? undefined : { exercise: [{ type: id, minutes }] };
+      }
+      case 'meal': {
+        const meal = mealText(message, mention, mentions);
+        return meal ? { meals: [meal] } : undefined;
+      }
+      case 'nothing':
+        return undefined;
+    }
+  }
+
+  const entries = dateMentions(clauses, reported, today).flatMap(({ mention, day }) => {
+    const entry = entryOf(mention);
+    return entry ? { date: day, ...entry } : [];
+  });
+  const note = findNote(message, terms, today);
+  return gatherByDay(
+    note && entries.length === 0 ? [{ date: note.day, note: note.text }] : entries,
+  );
+}
+
+/** Every symptom that a message names, also in a question or a denial. */
+export function mentionedSymptoms(message: string): SymptomId[] {
+  const ids = parse(message).mentions.flatMap(({ meaning }) =>
+    meaning.kind === 'symptom' ? meaning.id : [],
+  );
+  return [...new Set(ids)];
+}

@@ -1,0 +1,107 @@
+import { NUMBER_WORDS, numberIn } from './text/numbers';
+import { PhraseBook } from './text/phraseBook';
+import { createSpeller } from './text/spelling';
+import { toWords, type Word } from './text/words';
+import { entriesOf, VOCABULARY } from './vocabulary';
+import { GRAMMAR, PAST_VERBS } from './vocabulary/grammar';
+import { HESITATIONS, PADDING, RESPELLINGS } from './vocabulary/shorthand';
+import { DAY_PHRASES, DURATION_PHRASES } from './vocabulary/time';
+import type { Meaning, Pair } from './vocabulary/wording';
+
+const ROLE_PHRASES = { ...GRAMMAR, ...DAY_PHRASES, ...DURATION_PHRASES };
+
+/** The job that a term does in its sentence. */
+export type Role = keyof typeof ROLE_PHRASES | 'day' | 'duration' | 'comma' | 'stop' | 'asks';
+
+/** What a term can say about an entry, and which part of the entry's wording it is. */
+export type Sense =
+  | { part: 'names' | 'feelings' | 'lackOf'; meaning: Meaning; pair?: undefined }
+  | { part: 'topic' | 'detail'; meaning: Meaning; pair: Pair };
+
+/** A known phrase, or one unknown word. */
+export interface Term {
+  /** Its place among the terms of the message. */
+  index: number;
+  words: Word[];
+  roles: Role[];
+  senses: Sense[];
+}
+
+const MARKS = new Map<string | undefined, Role[]>([
+  [',', ['comma']],
+  ['.', ['stop']],
+  ['!', ['stop']],
+  [';', ['stop']],
+  ['\n', ['stop']],
+  ['?', ['stop', 'asks']],
+]);
+
+function createPhraseBook(): PhraseBook<Role | Sense> {
+  const book = new PhraseBook<Role | Sense>(PADDING);
+  for (const { meaning, wording } of VOCABULARY) {
+    for (const part of ['names', 'feelings', 'lackOf'] as const) {
+      if (wording[part]) {
+        book.add(wording[part], { part, meaning }, 'anyForm');
+      }
+    }
+    for (const pair of wording.pairs ?? []) {
+      book.add(pair.topic, { part: 'topic', meaning, pair }, 'anyForm');
+      book.add(pair.detail, { part: 'detail', meaning, pair }, 'anyForm');
+    }
+  }
+  entriesOf(ROLE_PHRASES).forEach(([role, phrases]) => book.add(phrases, role, 'asWritten'));
+  book.add(Object.values(DAY_PHRASES).join(), 'day', 'asWritten');
+  book.add(Object.values(DURATION_PHRASES).join(), 'duration', 'asWritten');
+  return book;
+}
+
+const phraseBook = createPhraseBook();
+const spell = createSpeller([
+  ...phraseBook.words,
+  ...PAST_VERBS,
+  ...NUMBER_WORDS,
+  ...HESITATIONS,
+  ...RESPELLINGS.keys(),
+]);
+
+export function toTerms(message: string): Term[] {
+  const words = toWords(message, spell);
+  const terms: Term[] = [];
+  let start = 0;
+  while (start < words.length) {
+    const { length, tags } = phraseBook.longestAt(words, start);
+    terms.push({
+      index: terms.length,
+      words: words.slice(start, start + length),
+      roles: MARKS.get(words[start]?.text) ?? tags.filter(tag => typeof tag === 'string'),
+      senses: tags.filter(tag => typeof tag !== 'string'),
+    });
+    start += length;
+  }
+  return terms;
+}
+
+/** Whether the term has one of the roles. */
+export const is = (term: Term | undefined, ...roles: Role[]): boolean =>
+  term !== undefined && term.roles.some(role => roles.includes(role));
+
+/** Whether any of the terms has one of the roles. */
+export const has = (terms: Term[], ...roles: Role[]): boolean =>
+  terms.some(term => is(term, ...roles));
+
+/** A word about the world, known or not, as against grammar and time. */
+export const isContent = (term: Term | undefined): boolean => term?.roles.length === 0;
+
+/** Whether the term means something with no help from another. */
+export const isName = (term: Term): boolean => term.senses.some(({ part }) => part === 'names');
+
+export const termsBetween = (terms: Term[], a: Term, b: Term): Term[] => {
+  const offset = terms[0]?.index ?? 0;
+  return terms.slice(Math.min(a.index, b.index) + 1 - offset, Math.max(a.index, b.index) - offset);
+};
+
+export const textsOf = (terms: Term[]): string[] =>
+  terms.flatMap(term => term.words.map(word => word.text));
+
+export const numbersOf = (term: Term): number[] =>
+  textsOf([term]).map(numberIn).filter(Number.isFinite);

@@ -1,0 +1,101 @@
+import { BAD, BE, CANNOT, FEEL, GET, GO, HAVE, HIGH, KEEP, LOW } from './common';
+import { CARBS, CHOCOLATE, FRIED_FOOD, SALTY_FOOD, SWEETS } from './food';
+import { BELLY } from './pain';
+import type { SymptomWordings } from './wording';
+
+const STOOL = 'stool, poo, poop, bowel movement?, bm, number 2';
+const VOMIT = 'vomit|puke|barf|hurl|spew|vom|chunder';
+
+export const DIGESTION_WORDINGS = {
+  bloating: {
+    names: `bloat, bloaty, distended, food baby, ${FEEL} balloon|whale|blimp, ${FEEL} beach ball,
+      look|=am #? months pregnant, look pregnant, blown|blew|puffed|swollen up balloon`,
+    pairs: [
+      {
+        topic: `${BELLY}, lower belly|stomach|tummy|abdomen, middle`,
+        detail: `swollen, swell, puffy, puffed, balloon, huge, massive, enormous, inflated, blown up,
+          tight, drum, stick out, beach ball, hard, round, twice size, bulging, watermelon`,
+      },
+      {
+        topic: 'jeans, trousers, pants, waistband, skirt, leggings',
+        detail: `tight, not even? button|fit|zip|close|fasten, not do up, unbutton, undo, dig,
+          will|would|can|could not button|fit|zip|close|fasten, will|can|could not do up`,
+      },
+    ],
+  },
+  nausea: {
+    names: `nausea, nauseous, nauseated, queasy, ${FEEL} sick|sicky|pukey|sickly, pukey, bilious,
+      sick to stomach, morning|motion|travel|car|sea sickness, carsick, seasick, retch, gagging,
+      dry heave, green around gills, waves sickness, make|made me sick|gag,
+      going|about|want|need|urge to ${VOMIT}|gag, going|about|want|need|urge to throw up,
+      going|about|want to be sick, might|could|may|nearly|almost|${FEEL} ${VOMIT},
+      might|could|may|nearly|almost|${FEEL} throw|threw up, might|could|may be sick`,
+    pairs: [{ topic: BELLY, detail: 'churn, turn, unsettled, flip, somersault, lurch, rolling' }],
+  },
+  vomiting: {
+    names: `${VOMIT}, throw|threw|thrown|chuck|brought|sicked up, =was|=been|=being|=got sick, upchuck,
+      ${CANNOT} keep anything|food|it|water|breakfast|lunch|dinner down, came back up, through up,
+      lost breakfast|lunch|dinner, threw|brought breakfast|lunch|dinner|it|everything back? up`,
+  },
+  constipation: {
+    names: `constipated, =backed|blocked|bunged|clogged|plugged|=stopped up, rabbit droppings,
+      nothing is? moving, ${CANNOT} go to? toilet|loo|bathroom`,
+    lackOf: `${STOOL}, able to poo|poop|go, ${GO}|been to toilet|loo|bathroom`,
+    pairs: [{ topic: STOOL, detail: 'hard, strain, pellet, stuck, sluggish' }],
+  },
+  diarrhea: {
+    names: 'diarrhea, diarrhoea, the =runs|=trots|=shits|=squits|=squirts, period =poops|=shits',
+    pairs: [
+      { topic: STOOL, detail: 'loose, runny, watery, liquid, explosive' },
+      { topic: BELLY, detail: 'runny, loose' },
+    ],
+  },
+  gas: {
+    names: `=gas, gassy, gaseous, fart, farty, flatulence, burp, burpy, belch, tooting, =gas pain,
+      trapped|pass|break|bad|terrible|awful|much|lots|loads|lot|full =wind`,
+    feelings: 'windy, =wind',
+  },
+  heartburn: {
+    names: 'heartburn, heart burn, acid? reflux, indigestion, gerd, dyspepsia, acidity, acid burp',
+    pairs: [
+      { topic: 'chest, throat, oesophagus, esophagus, breastbone', detail: 'burn, acid, on fire' },
+    ],
+  },
+  low_appetite: {
+    names: `off food, ${CANNOT} face|stomach|finish food|eating|breakfast|lunch|dinner|meal,
+      force|forcing myself to eat, pick at food|dinner|lunch, barely|hardly eat|ate|eaten,
+      barely|hardly touched food|breakfast|lunch|dinner, not ${FEEL} eating|food, ${CANNOT} eat,
+      not want to? eat|food, no|zero|not interest in food|eating, no|zero desire to eat,
+      nothing sounds|looks|seems good|appealing|appetising|appetizing`,
+    lackOf: 'appetite, hungry, hunger',
+    pairs: [
+      { topic: 'appetite', detail: `${LOW}, ${BAD}, small, tiny` },
+      { topic: 'food, =eating', detail: 'unappealing, not appeal|interest, not sound good' },
+    ],
+  },
+} satisfies SymptomWordings;
+
+const CRAVING = `crave, want, need, fancy, dying|desperate|gagging|longing|hankering|itching for,
+  could|would kill|die for, could|would murder|demolish|devour|inhale|smash, in mood for, jonesing,
+  think|dream|dreaming about|of, all i can think about, ${CANNOT} get enough, obsessed with,
+  want|need|dying|urge to eat, urge|hungry|screaming|begging for, give|get|bring me, gimme,
+  would give|do anything for, calling name|me, would love, would sell soul for, ${FEEL} eating,
+  must ${HAVE}, reaching for, fantasising|fantasizing about, could go for`;
+
+const cravingFor = (detail: string) => [{ topic: CRAVING, detail }];
+
+export const CRAVING_WORDINGS = {
+  craving_sweet: { names: 'sweet tooth', pairs: cravingFor(SWEETS) },
+  craving_chocolate: { pairs: cravingFor(CHOCOLATE) },
+  craving_salty: { pairs: cravingFor(SALTY_FOOD) },
+  craving_carbs: { pairs: cravingFor(CARBS) },
+  craving_fried: { pairs: cravingFor(FRIED_FOOD) },
+  very_hungry: {
+    names: `hungry, hungrier, hunger, starving, ravenous, famished, hangry, insatiable, munchies,
+      bottomless pit?, could eat horse, ${CANNOT} stop eating|snacking, raid fridge|cupboard,
+      eat|ate|eaten everything, want to eat everything, nothing fills|filling me, ${KEEP} eating,
+      never|not ${GET}|${FEEL}|stay|${BE}? full, eating nonstop|constantly, eating non stop,
+      eat|ate horse|pig, out house and home, always hungry`,
+    pairs: [{ topic: 'appetite', detail: `${HIGH}, big, bigger, endless` }],
+  },
+} satisfies SymptomWordings;

@@ -1,0 +1,126 @@
+import type { ContraceptionMethod, ExerciseType } from '@tidewren/core';
+import { GET, GO, HAVE, TAKE } from './common';
+import { FOOD } from './food';
+import type { Wording } from './wording';
+
+export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
+  Walk: { names: 'dog|power? walk, stroll, hike, ramble, trek, took dog out' },
+  Run: { names: 'run, ran, jog, sprint, treadmill, parkrun, 5|10 k, marathon' },
+  Yoga: {
+    names: 'yoga flow?, pilates, vinyasa flow?, stretch, barre, tai chi, mobility, reformer',
+  },
+  Strength: {
+    names: `=weights, =lifted, =lifting, weightlifting, strength|weight|resistance training|session,
+      strength, crossfit, squat, deadlift, kettlebell, dumbbell, leg|arm day, calisthenics,
+      body pump, push|sit|press =ups, core`,
+  },
+  Cycling: {
+    names: `=cycled, =cycling, bike, bicycle, spin|spinning class|session, =spin, peloton, rode,
+      for|on a =cycle`,
+  },
+  Swim: { names: 'swim, swam, swum, =laps, =lengths, aqua aerobics|fit, in pool' },
+  Dance: { names: 'dance, zumba, ballet, salsa, hip hop' },
+  Sport: {
+    names: `sport, football, soccer, footy, netball, basketball, volleyball, tennis, badminton, squash,
+      padel, pickleball, hockey, rugby, cricket, softball, baseball, lacrosse, golf, climb, bouldering,
+      =boxing, kickboxing, karate, judo, taekwondo, jiu jitsu, martial arts, muay thai, gymnastics,
+      skate, ski, snowboard, surf, kayak, paddleboard, cheerleading, athletics, frisbee, trampoline,
+      horse|horseback riding, track|cheer practice, cross country`,
+  },
+  Workout: {
+    names: `workout, work out, exercise, gym, cardio, hiit, =circuits, circuit training, bootcamp,
+      boot camp, aerobics, elliptical, cross trainer, stairmaster, =rowing, =rowed, rower, =training,
+      =trained, jump|skipping rope, fitness, pe, tabata`,
+  },
+};
+
+const PILL = `mini|combined|contraceptive? pill, birth control pill?, contraceptive, contraception, bcp,
+  ocp, minipill, microgynon, rigevidon, yasmin, yaz, cerazette, cerelle, desogestrel`;
+const RENEWED = `change, new, fresh, replace, swap, switch, put, apply, insert, fitted, placed, stuck,
+  ${GET}, ${HAVE}, log, add`;
+
+export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
+  Pill: {
+    feelings: '=pill',
+    pairs: [
+      {
+        topic: PILL,
+        detail: `${TAKE}, =had, popped, swallowed, remembered, done, log, add, mark, record, tick, check`,
+      },
+    ],
+  },
+  'Missed pill': {
+    pairs: [
+      { topic: PILL, detail: '=missed, forgot|forgotten, forgot|forgotten to take, =skipped' },
+    ],
+  },
+  Condom: { names: '=used|wore condom' },
+  Patch: {
+    pairs: [{ topic: 'contraceptive? =patch, birth control patch, evra, xulane', detail: RENEWED }],
+  },
+  Ring: {
+    pairs: [{ topic: 'vaginal|contraceptive|nuva? =ring, nuvaring, annovera', detail: RENEWED }],
+  },
+  Injection: {
+    pairs: [
+      {
+        topic:
+          'depo shot|injection|jab?, contraceptive shot|jab|injection, birth control shot|injection, injection, sayana',
+        detail: `${RENEWED}, done`,
+      },
+    ],
+  },
+  IUD: {
+    pairs: [
+      {
+        topic: 'iud, ius, coil, mirena, kyleena, paragard',
+        detail: 'fitted, insert, put in, placed, replace, new, change, =got',
+      },
+    ],
+  },
+  Implant: {
+    pairs: [
+      {
+        topic: '=implant, nexplanon, implanon',
+        detail: 'fitted, insert, put in, placed, replace, new, change, =got',
+      },
+    ],
+  },
+  'Emergency pill': {
+    pairs: [
+      {
+        topic:
+          'morning after pill, plan b, emergency pill|contraception|contraceptive, ellaone, levonelle',
+        detail: `=took, =taken, =had, =used, =got, log, add`,
+      },
+    ],
+  },
+};
+
+const MEAL = 'breakfast|brunch|lunch|dinner|supper|snack|meal';
+
+export const MEAL_WORDING: Wording = {
+  names: `=ate, =eaten, for ${MEAL}|tea|dessert|pudding, as snack, snack|munch on`,
+  pairs: [
+    { topic: MEAL, detail: `${FOOD}, :` },
+    {
+      topic:
+        '=had, =having, =eating, grabbed, made, cooked, ordered, finished, devoured, demolished, scoffed, log, add',
+      detail: `${FOOD}, ${MEAL}`,
+    },
+  ],
+};
+
+export const TRAVEL_WORDING: Wording = {
+  names: `travel, flew, flown, =flying, flight, jet lag, jetlag, road|work|business|day|school trip,
+    on trip|plane|holiday|vacation|vacay|road|ferry, =trip to, long haul|drive|journey, abroad, overseas,
+    time zone, timezone, =landed in|at, red eye, layover, in transit, out town, away for work, airport,
+    train|coach|ferry|eurostar|plane up|down|back? to|from|journey|ride, drove|=driving up|down|across,
+    drove|=driving for? # hours, # hours drive|train|bus|coach|journey`,
+};
+
+export const STRESS_WORDING: Wording = {
+  names: `stress, stressy, =overwhelmed, frazzled, under lot|much|loads|huge? pressure, swamped,
+    burnt|burned out, burnout, at wits|wit end, end tether|rope, stretched thin, overworked,
+    tearing|pulling hair out, =pressured, drowning in work|deadlines|homework`,
+};

@@ -1,0 +1,125 @@
+import { BAD, CANNOT, HAVE, TAKE } from './common';
+import type { SymptomWordings } from './wording';
+
+/** Words that say pain with no body part beside them. */
+const PAIN = 'pain, ache, achy, hurt, sore';
+
+/** Hurts, and badly. */
+const AGONY = 'killing me?, =kills, agony, murder, murdering me';
+
+export const HURTS = `${PAIN}, ${AGONY}, tender, throb, twinge, stab, stabby, pang, discomfort, ouch,
+  ow, playing|acting up, giving me grief|trouble|hell, screaming, niggle, on fire`;
+
+const HEADACHE = 'headache, headachy, headachey';
+const MIGRAINE = 'migraine headache|attack?';
+const CRAMPS = `cramp, crampy, period|menstrual|pms pain|ache|cramp, cramp|crampy pain, dysmenorrhea,
+  dysmenorrhoea, stomachache, tummyache, bellyache`;
+const BACKACHE = 'backache, lumbago, sciatica';
+
+export const BELLY = 'stomach, tummy, belly, abdomen, abdominal, tum, gut, insides';
+
+export const BREASTS = 'breast, boob, boobies, tits, titties, nipple, nips, bust, the =girls';
+
+const PAINKILLER = `painkiller, pain killer|relief|reliever|meds|medication|medicine|pill|tablet,
+  ibuprofen, ibu, advil, motrin, nurofen, brufen, paracetamol, acetaminophen, tylenol, panadol,
+  naproxen, aleve, naprogesic, midol, pamprin, feminax, aspirin, excedrin, anadin, codeine, codamol,
+  cocodamol, solpadeine, mefenamic, ponstan, diclofenac, voltaren, voltarol, buscopan, nsaid,
+  anti inflammatory, sumatriptan, triptan, migraleve, calpol, tramadol`;
+
+export const PAIN_WORDINGS = {
+  cramps: {
+    names: CRAMPS,
+    feelings: '=camps, =craps',
+    pairs: [
+      { topic: BELLY, detail: `${HURTS}, cramp, spasm` },
+      {
+        topic: 'uterus, womb, uterine',
+        detail: `${HURTS}, spasm, squeeze, twist, clench, contract, wring, wrung, angry, attack,
+          punch, kill, rip, riot, hate, revolt, war, tantrum, claw, knot, vice, escape, fist`,
+      },
+    ],
+  },
+  headache: {
+    names: HEADACHE,
+    pairs: [
+      {
+        topic: '=head, temple, skull, forehead, behind left|right? eye',
+        detail: `${HURTS}, pound, split, bang, thump, pressure, explode, burst, hammer, pulse, vice,
+          vise, tight band, tension, going|about to explode|burst|split, drill, jackhammer`,
+      },
+    ],
+  },
+  migraine: { names: MIGRAINE, feelings: '=migrate' },
+  back_pain: {
+    names: `${BACKACHE}, bad back, put|threw|did back out|in`,
+    pairs: [
+      {
+        topic: 'lower|low|upper|mid? =back, spine, lumbar, tailbone, sacrum, =back muscle',
+        detail: `${HURTS}, stiff, spasm, seize, tight, in bits|knots, breaking, tweaked`,
+      },
+    ],
+  },
+  tender_breasts: {
+    names: 'mastalgia',
+    pairs: [
+      { topic: `${BREASTS}, bra`, detail: `${HURTS}, sensitive, bruised, swollen, heavy` },
+      { topic: 'chest', detail: 'tender, sore, sensitive' },
+    ],
+  },
+  pelvic_pain: {
+    pairs: [
+      {
+        topic: `pelvis, pelvic, groin, pubic, lower|low abdomen|abdominal|belly|stomach|tummy, ovary,
+          low down? in abdomen|belly|stomach|tummy, low down, between hip, cervix`,
+        detail: `${HURTS}, pressure, heavy, dragging`,
+      },
+    ],
+  },
+  ovulation_pain: {
+    names: 'mittelschmerz',
+    pairs: [
+      {
+        topic: 'ovulation, ovulatory, mid cycle, midcycle, egg release|drop, release egg',
+        detail: `${HURTS}, cramp, pinch, stitch, pop`,
+        isOutcome: true,
+      },
+    ],
+  },
+  joint_pain: {
+    names: 'arthritis, arthralgia',
+    pairs: [
+      {
+        topic: 'joint, knee, hip, wrist, ankle, elbow, knuckle, finger',
+        detail: `${HURTS}, stiff, creaky, creak`,
+      },
+    ],
+  },
+  muscle_aches: {
+    names: 'myalgia, doms, bodyache, aches and pains, charley horse, everything hurts|aches',
+    feelings: 'achy, =aching, sore, =aches',
+    pairs: [
+      {
+        topic: `muscle, muscular, body, leg, thigh, calf, calves, arm, shoulder, neck, quad, glute,
+          hamstring, limb, =abs, bicep`,
+        detail: `${HURTS}, stiff, cramp, spasm, tight, pulled`,
+      },
+      { topic: 'all over, everywhere, head to toe', detail: PAIN },
+    ],
+  },
+  severe_pain: {
+    names: `agony, doubled|doubling over, excruciating, agonising, agonizing, writhing`,
+    pairs: [
+      {
+        topic: `${PAIN}, ${HEADACHE}, ${MIGRAINE}, ${CRAMPS}, ${BACKACHE}`,
+        detail: `${BAD}, =severe, =severely, unbearable, excruciating, agonising, agonizing, intense,
+          brutal, killer, crippling, debilitating, =extreme, insane, vicious, savage, nasty, unreal,
+          evil, hell, hellish, blinding, violent, intolerable, torture, wicked, monster, raging,
+          8/10, 9/10, 10/10, 8|9|10 out 10, through roof, off charts, next level, dying,
+          ${CANNOT} move|walk, can|could barely|hardly move|walk|stand`,
+      },
+    ],
+  },
+  pain_relief: {
+    names: `${PAINKILLER}, ${TAKE}|${HAVE} something|meds|medicine|medication|tablets for`,
+  },
+} satisfies SymptomWordings;

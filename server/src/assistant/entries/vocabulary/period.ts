@@ -1,0 +1,74 @@
+import type { Flow } from '@tidewren/core';
+import { COME, GET, GO } from './common';
+import type { Wording } from './wording';
+
+const PERIOD = `period, menses, menstruation, aunt|auntie|aunty flo|flow, flo, af, shark week, monthlies,
+  time month, totm, crimson|red tide|wave, monthly visitor, mother nature, the painters, code red`;
+const GOT_PERIOD = `=got|=gotten 1th? period, ${COME} on period`;
+const BLEEDING = 'bleed, bled, menstruating, flow';
+
+const flowThatIs = (detail: string) => [
+  { topic: `${PERIOD}, ${BLEEDING}, ${GOT_PERIOD}, blood, ${COME} on, day #`, detail },
+];
+
+export const PERIOD_WORDINGS: Record<'started' | 'ended', Wording> = {
+  started: {
+    names: `${GOT_PERIOD}, cd 1, cycle day 1, new cycle, painters are in`,
+    feelings: `=came|=come on, day 1`,
+    pairs: [
+      {
+        topic: PERIOD,
+        detail: `=came, =come, arrived, here, show|turn|rock up, =showed, hit, landed, kicked in|off,
+          is|came back, returned, in town, visiting, made appearance|entrance, appeared, struck,
+          upon me|us, hello, welcome, surprised me, paid visit`,
+      },
+      {
+        topic: `${PERIOD}, ${BLEEDING}, =cycle`,
+        detail:
+          '=started, =start, =starting, began, begun, =begins, =beginning, day 1, the? 1th day, onset',
+      },
+    ],
+  },
+  ended: {
+    names: `${COME}|am off period`,
+    pairs: [
+      {
+        topic: `${PERIOD}, ${BLEEDING}`,
+        detail: `=ended, =end, =finished, =stopped, over, done, gone, went away, wrapped up, no more,
+          last|final day, =left, ceased, packed up|bags, goodbye, bye, dried up`,
+      },
+    ],
+  },
+};
+
+export const FLOW_WORDINGS: Record<Flow, Wording> = {
+  spotting: {
+    names: `light|lightly? =spotting, =spotted, spot|drop|speck|trace|streak|smear|tiny|dot blood,
+      spot|drop|speck|trace|streak|smear|tiny brown|pink|red blood, brown|pink|bloody discharge`,
+    pairs: [
+      {
+        topic: 'wipe, toilet paper, tissue, underwear, knickers, liner',
+        detail: 'blood, pink, brown',
+      },
+    ],
+  },
+  light: {
+    names: 'barely|hardly bleeding, only need panty? liner',
+    pairs:
+      flowThatIs(`light, lighter, lightly, lightest, lightened, slight, scant, minimal, trickle,
+      taper|tail|ease off, slow down?, low, weak`),
+  },
+  medium: {
+    pairs: flowThatIs(
+      'medium, moderate, moderately, normal, average, regular, middling, steady, med, is normal',
+    ),
+  },
+  heavy: {
+    names: `soak|bleed|bled|leak|flood through super|#? pad|tampon|cup|jeans|pants|trousers|underwear,
+      bleed|bled|leak through, ${GO}|${GET} through pads|tampons`,
+    feelings: '=flooding',
+    pairs:
+      flowThatIs(`heavy, heavier, heaviest, heavily, gush, flood, pour, a lot, loads, lots, tons,
+      so much, like crazy|mad, waterfall, niagara, crime|murder scene, bloodbath, buckets, profusely`),
+  },
+};

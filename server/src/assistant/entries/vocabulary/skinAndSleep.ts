@@ -1,0 +1,128 @@
+import { BAD, CANNOT, COME, GET, GO, GOOD, KEEP } from './common';
+import type { SymptomWordings } from './wording';
+
+const SKIN = 'skin, =face, complexion, t zone, forehead, chin, cheeks, nose, jaw, jawline, pores';
+const SKIN_ELSEWHERE = 'hands, lips, elbow, leg, arm, shin, scalp, knuckle';
+
+export const SKIN_WORDINGS = {
+  clear_skin: {
+    names: 'not single? spot|pimple|blemish|zit in sight',
+    pairs: [
+      {
+        topic: 'skin, =face, complexion',
+        detail: `${GOOD}, clear up?, clearer, clearest, glow, glowy, flawless, radiant, smooth,
+          spotless, behaving`,
+      },
+    ],
+  },
+  acne: {
+    names: `acne, pimple, pimply, zit, breakout, break|broke|broken out, =spots, spotty, blemish,
+      blackhead, whitehead, cystic, pizza face, new|huge|big|massive|giant|angry|painful =spot`,
+    pairs: [{ topic: SKIN, detail: '=spot, bump, erupt, cyst, flare, volcano' }],
+  },
+  oily_skin: {
+    names: 'oil slick, greaseball, grease ball',
+    feelings: 'oily',
+    pairs: [{ topic: SKIN, detail: 'oily, oilier, oil, greasy, greasier, grease, shiny, slick' }],
+  },
+  dry_skin: {
+    names: 'dry|flaky patch',
+    pairs: [
+      {
+        topic: `${SKIN}, ${SKIN_ELSEWHERE}`,
+        detail: `dry, drier, dryness, dried out, flaky, flake, peel, crack, chapped, scaly, parched,
+          ashy, sandpaper, dehydrated, desert, sahara`,
+      },
+      { topic: 'skin', detail: 'tight, rough' },
+    ],
+  },
+  itchy_skin: { names: 'itch, itchy, =scratching, hives' },
+  hair_loss: {
+    names: 'alopecia, hairfall, bald patch|spot?, =shedding, moulting, molting',
+    pairs: [
+      {
+        topic: 'hair, hairline, ponytail, hairbrush',
+        detail: `loss, lose, lost, fall|fell|fallen out?, ${COME} out, shed, thin, thinner, clump,
+          handful, drain, plughole, receding, chunk, everywhere`,
+      },
+    ],
+  },
+} satisfies SymptomWordings;
+
+const SLEEP = 'sleep, slept, night sleep|rest, kip, shut eye';
+const WAKE = 'wake|woke|woken';
+const SWEAT = 'sweat, sweaty, drenched, soaked, soaking, dripping, clammy';
+
+export const SLEEP_WORDINGS = {
+  slept_well: {
+    names: `well rested, out light, ${WAKE} up? feeling? refreshed|rested, =restful night`,
+    feelings: '=rested',
+    pairs: [
+      {
+        topic: SLEEP,
+        detail: `${GOOD}, well, soundly, sound, solid, solidly, deep, deeply, decent, =restful, fine,
+          peaceful, like baby|log|rock|dream|dead|stone|top, straight|right through, =proper,
+          through night, uninterrupted, unbroken, refreshing, better, full 8|9 hours?`,
+      },
+    ],
+    opposite: 'restless_sleep',
+  },
+  insomnia: {
+    names: `insomnia, sleepless, lay|lie|lying|laid there? awake, lay|lying|laid in bed awake,
+      wide awake, awake until|all|half|for|most, still awake, staring|stared at ceiling,
+      counting sheep, took me? #|an? hours|ages|forever to fall|get|drift|drop|nod asleep|to|off,
+      not sleep wink, sleep would not come, up all|half night, ${KEEP} me awake|up`,
+    lackOf: `${SLEEP}, fall|fell|fallen asleep, ${GET}|${GO} off? to sleep, drift|drop|nod|doze off,
+      able to sleep, switch off`,
+  },
+  restless_sleep: {
+    names: `toss and turn, =tossing, ${KEEP} on? waking me? up?, ${CANNOT} stay asleep,
+      restless|broken|disturbed night, up and down all night, in and out sleep, trouble staying asleep,
+      ${CANNOT} get|go|fall back to? sleep|asleep`,
+    pairs: [
+      {
+        topic: SLEEP,
+        detail: `${BAD}, restless, broken, fitful, fitfully, disturbed, interrupted, disrupted, choppy,
+          patchy, light, lightly, on and off, fragmented, unsettled, all over place`,
+      },
+      {
+        topic: `${WAKE} me? up?, awake, was|been up`,
+        detail: `#|few|several|many|multiple|million|dozen|couple|bunch|loads|lots times, twice,
+          every #|few|couple|half? hours, repeatedly, constantly, on and off, over and over,
+          again and again, all night, throughout night, a lot`,
+      },
+    ],
+  },
+  overslept: {
+    names: `overslept, oversleep, =slept|=sleeping in, lie in, slept through|past alarm,
+      slept day|morning away, hypersomnia`,
+    pairs: [
+      {
+        topic: SLEEP,
+        detail: `10|11|12|13|14|15|16 hours, a lot, loads, too much|long, so much|long, all day|morning,
+          until|past noon|midday|lunchtime|lunch|11|12|1|2, half|most day, late, forever, ages, longer`,
+      },
+    ],
+  },
+  vivid_dreams: {
+    names: '=nightmares, had|having horrible|awful|terrible|bad? nightmare, night terror',
+    pairs: [
+      {
+        topic: 'dream, dreamt, nightmare',
+        detail: `${BAD}, vivid, vividly, weird, weirdest, strange, strangest, crazy, craziest, wild,
+          wildest, intense, bizarre, lucid, realistic, real, trippy, mad, maddest, insane, odd, scary,
+          detailed, lifelike, surreal, freaky, cinematic, movie, film, technicolour, bonkers`,
+      },
+    ],
+  },
+  night_sweats: {
+    names: 'night sweat',
+    pairs: [
+      {
+        topic: `${WAKE} up?, night, all|last night, overnight, sheets, pyjamas, pajamas, pjs, bed,
+          bedding, nightie, pillow, in sleep`,
+        detail: SWEAT,
+      },
+    ],
+  },
+} satisfies SymptomWordings;

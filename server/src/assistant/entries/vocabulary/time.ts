@@ -1,0 +1,54 @@
+export const WEEKDAYS = [
+  'sunday',
+  'monday',
+  'tuesday',
+  'wednesday',
+  'thursday',
+  'friday',
+  'saturday',
+];
+
+const WEEKDAY = WEEKDAYS.join('|');
+const MONTH =
+  'january|february|march|april|may|june|july|august|september|october|november|december';
+const PART_OF_DAY = 'morning|afternoon|evening|night|lunchtime';
+const ROUGHLY = 'about|around|roughly?';
+
+export const DAY_PHRASES = {
+  today: `today, now, tonight, this morning|afternoon|evening|am|lunchtime, currently,
+    at the moment|minutes, earlier today, ${ROUGHLY} #|an|few|couple of? hours|minutes ago,
+    half hours ago`,
+  yesterday: `yesterday ${PART_OF_DAY}?, last evening, a day ago`,
+  lastNight: 'last night',
+  twoDaysAgo: 'the? day before yesterday|last, the? night before last',
+  dayBefore: 'the day|night before, the previous day',
+  dayAfter: 'the? next|following day|morning, the day after',
+  ago: `${ROUGHLY} #|a|couple|few of? day|days|night|nights|week|weeks ago|back today?`,
+  // "sat" and "sun" are ordinary words too.
+  weekday: `last|past|this? ${WEEKDAY} ${PART_OF_DAY}?, on|last sat|sun, sat|sun ${PART_OF_DAY},
+    this past ${WEEKDAY}, ${WEEKDAY} just? gone`,
+  date: `${WEEKDAY}? ${MONTH} #|#th, ${WEEKDAY}? #|#th ${MONTH}, #date,
+    ${WEEKDAY} last week, last week on? ${WEEKDAY}`,
+  dayOfMonth: `the #th, ${WEEKDAY} #th`,
+  weekend: 'the|last|all|this weekend, at|over weekend',
+  lastDays: `last|past #|few|couple days|nights|mornings, for #|few|couple days|nights,
+    #|#th day|days|night|nights|morning|mornings running|straight,
+    #|#th day|days|night|nights|morning|mornings in row`,
+  future: `tomorrow ${PART_OF_DAY}?, day after tomorrow, later today|tonight, soon,
+    next week|month|year|weekend|time|${WEEKDAY}, coming ${WEEKDAY}, any day|minutes now,
+    in #|a|few|couple day|days|week|weeks|month|months, in an hours, upcoming`,
+  /** Past, but no day that could be logged. */
+  longAgo: `last week|month|year|cycle|time|summer|winter|spring|autumn|fall|christmas,
+    weeks|month|months|year|years|ages|while ago|back, in ${MONTH}, as teen|teenager|kid|child,
+    when i was #|younger|little|pregnant, in the past, the other day|week, growing up`,
+};
+
+export const DURATION_PHRASES = {
+  minutes: '# minutes',
+  hours: '#|an? hours',
+  hoursAndMinutes: '#|an hours and? # minutes, #|an hours 10|15|20|30|40|45|50',
+  hoursAndAHalf: '#|an? hours and half, # and half hours',
+  halfHour: 'half|1/2 hours',
+  quarterHours: '#? quarter|quarters hours',
+  coupleOfHours: 'couple hours',
+};
