@@ -10,8 +10,10 @@ export function baseFormsOf(word: string, known: ReadonlySet<string>): string[] 
   if (stem === word || word.endsWith('ly')) {
     return [];
   }
-  const guesses = new Set([stem, `${stem}e`, stem.replace(/i$/, 'y'), word.replace(/s$/, '')]);
-  return [...guesses].filter(
-    guess => guess !== word && known.has(guess) && stemmer(guess) === stem,
-  );
+  const guesses = new Set([stem, stem.replace(/i$/, 'y'), word.replace(/s$/, '')]);
+  const withE = `${stem}e`;
+  if (known.has(withE) && stemmer(withE) === stem) {
+    guesses.add(withE);
+  }
+  return [...guesses].filter(guess => guess !== word && known.has(guess));
 }

@@ -16,14 +16,15 @@ import { createSpeller } from './spelling';
  *     ...         up to ten words of any sort
  *
  * A phrase starts with one of the first five. Words are written as `splitWords` gives them
- * ("do not", "cannot"), and any `filler` may stand between two terms.
+ * ("do not", "cannot"), and any `filler` may stand between two terms. A gap never ends where a
+ * `denial` ends, so `leg ... swollen` does not find "my leg is sore but not swollen".
  */
-export type Lexicon<Name extends string> = Record<Name | 'filler' | 'barrier', string>;
+export type Lexicon<Name extends string> = Record<Name | 'filler' | 'barrier' | 'denial', string>;
 
 export interface Phrase {
   /** The list that it belongs to, as other phrases refer to it: "@pain". */
   list: string;
-  laterTerms: string[];
+  terms: string[];
 }
 
 export interface LexiconIndex {
@@ -39,7 +40,7 @@ function groupByOpening(lexicon: Lexicon<string>): Map<string, Phrase[]> {
     const list = `@${name}`;
     for (const text of phrases.split(',')) {
       const terms = text.trim().split(' ');
-      const phrase = { list, laterTerms: terms.slice(1) };
+      const phrase = { list, terms };
       terms[0]?.split('|').forEach(opening => {
         const group = groups.get(opening);
         if (group) {

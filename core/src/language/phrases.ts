@@ -1,4 +1,4 @@
-import { indexLexicon, type Lexicon, type LexiconIndex } from './lexicon';
+import { indexLexicon, type Lexicon, type LexiconIndex, type Phrase } from './lexicon';
 import { splitWords, STOP } from './words';
 
 /** A run of words: `start` is the position of the first, and `end` the one after the last. */
@@ -23,15 +23,17 @@ const LONG_GAP = 10;
 const MOST_FILLERS = 6;
 
 function gapEnds(places: Place[], start: number, gap: '..' | '...'): number[] {
-  const last = Math.min(start + (gap === '..' ? SHORT_GAP : LONG_GAP), places.length - 1);
+  const skipped = places.slice(start, start + (gap === '..' ? SHORT_GAP : LONG_GAP));
   const ends = [start];
-  for (let position = start; position < last; position++) {
-    if (gap === '..' && places[position]?.matches.has('@barrier')) {
+  const denied: number[] = [];
+  for (const { matches } of skipped) {
+    if (gap === '..' && matches.has('@barrier')) {
       break;
     }
-    ends.push(position + 1);
+    denied.push(...(matches.get('@denial') ?? []));
+    ends.push(start + ends.length);
   }
-  return ends;
+  return ends.filter(end => !denied.includes(end));
 }
 
 function choiceEnds(places: Place[], start: number, choice: string): number[] {
@@ -60,11 +62,17 @@ function termEnds(places: Place[], start: number, term: string): number[] {
   return choiceEnds(places, start, term);
 }
 
-function phraseEnds(places: Place[], start: number, terms: string[]): number[] {
-  const term = terms[0];
-  return term === undefined
-    ? [start]
-    : termEnds(places, start, term).flatMap(end => phraseEnds(places, end, terms.slice(1)));
+/** Where a phrase can end, given where its opening term ended. */
+function phraseEnds(places: Place[], openingEnd: number, { terms }: Phrase): number[] {
+  let ends = [openingEnd];
+  for (const term of terms.slice(1)) {
+    const reached = ends.flatMap(end => termEnds(places, end, term));
+    if (reached.length === 0) {
+      return [];
+    }
+    ends = [...new Set(reached)];
+  }
+  return ends;
 }
 
 /** Works from the last word to the first, so that whatever can follow a word is already known. */
@@ -78,8 +86,8 @@ function findPlaces(words: string[], { phrasesByOpening, readingsOf }: LexiconIn
         return;
       }
       matches.set(match, [...ends, end]);
-      phrasesByOpening.get(match)?.forEach(({ list, laterTerms }) => {
-        phraseEnds(places, end, laterTerms).forEach(phraseEnd => add(list, phraseEnd));
+      phrasesByOpening.get(match)?.forEach(phrase => {
+        phraseEnds(places, end, phrase).forEach(phraseEnd => add(phrase.list, phraseEnd));
       });
     };
     readingsOf(word).forEach(reading => add(reading, position + 1));

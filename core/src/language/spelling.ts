@@ -20,11 +20,14 @@ function isSlipFor(typed: string, word: string): boolean {
   return !hasWrongLetter || typed.length >= SHORTEST_WITH_WRONG_LETTER;
 }
 
-/** Undoes what people do on purpose: "soooo", "bleeeeding", "cuttin". */
+const DISGUISED_LETTERS: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', '@': 'a' };
+
+/** Undoes what people do on purpose: "bleeeeding", "soooo", "cuttin", "su1c1de". */
 const unstyledForms = (typed: string) => [
   typed.replace(/(.)\1{2,}/g, '$1$1'),
   typed.replace(/(.)\1{2,}/g, '$1'),
   typed.replace(/in$/, 'ing'),
+  typed.replace(/[\d@]/g, mark => DISGUISED_LETTERS[mark] ?? mark),
 ];
 
 /** Gives the known words that an unknown one may be a typo of. The first letter must be right. */

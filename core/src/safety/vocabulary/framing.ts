@@ -4,11 +4,10 @@ export const FRAMING = {
 
   // A denial runs up to the thing denied: "not feeling at all | dizzy", "no fever or | rash".
   denial: `no|not|without|zero|neither|nor, never !@neverBefore, @denial @deniedFiller,
-    @denial .. or|nor, @denial .. <pause> .. <pause>? or|nor`,
+    @denial .. or|nor, @denial .. <pause> .. <pause>? or|nor, nowhere near, far from, nothing like`,
   deniedFiller: `feel|felt|have|had|has|got|get|been|be|am|is|a|an|any|really|actually|currently,
     very|too|that|particularly|even|remotely|use|wear|experience|notice|running|like|actively,
-    at all, sign|thought|history|intention of, think about|of, want|going|plan to,
-    think i|she|it`,
+    at all, sign|thought|history|intention of, think about|of, want|going|plan to, think i|she|it`,
   neverBefore: `had|felt|been|bled|seen .. this|so|such|before|until`,
 
   // It reaches to the end of its sentence, or until a particular person comes up.
@@ -20,11 +19,13 @@ export const FRAMING = {
     @questionStart is !it|this|that|my|she|he|there|@anythingPersonal,
     how common|rare|likely|often|quickly, how is|are, is it true|possible,
     how do|would|can|will i|you|someone know|tell|spot|recognise|recognize|avoid|prevent|reduce|lower,
-    how to spot|recognise|recognize|avoid|prevent|tell,
-    what|which .. sign|symptom|risk|effect, difference between, meaning|definition of,
-    define|explain, tell me about, curious|curiosity|hypothetically, in general|theory,
-    read|heard|learn|learnt|taught|teach .. about|that, @lesson about|on|said|says|mentions|lists|warns,
-    for .. @lesson, i read|heard`,
+    how to spot|recognise|recognize|avoid|prevent|tell, what|which .. sign|symptom|risk|effect,
+    difference between, meaning|definition of, define|explain, tell me about,
+    curious|curiosity|hypothetically, in general|theory,
+    read|heard|learn|learnt|taught|teach .. about|that,
+    @lesson about|on|said|says|mentions|lists|warns, for .. @lesson, i read|heard,
+    how many|much .. is|are|counts too|as|considered, how many|much ... is|are too many|much,
+    when|@questionStart is|does|should .. count|considered`,
   questionStart: `<stop>, <stop> hi|hey|hello|so|okay|also|and|but|question|wondering <pause>?,
     quick|random|general question <pause>?`,
   anythingPersonal: `@sign .. normal|okay|bad|serious|dangerous`,

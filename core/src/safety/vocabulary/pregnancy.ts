@@ -7,7 +7,8 @@ export const PREGNANCY = {
   possiblePregnancy: `@pregnancy, period .. late|overdue|missing|delayed, late|overdue .. period,
     miss|missed|skipped .. period, day|week|month|fortnight late|overdue, i|she am|is late !for|to,
     no|not .. period .. for|in|since, period .. not|never come|came|arrive|show|start|here,
-    not come on, pregnancy test, ivf, @condomFailed ... weeks|month, @unprotectedSex ... weeks|month`,
+    not come on, pregnancy test, ivf, @condomFailed ... weeks|month,
+    @unprotectedSex ... weeks|month, <stop> #4-14 weeks and|<pause>`,
 
   condom: `condom|johnny|rubber|protection`,
   condomFailed: `@condom .. broke|broken|break|split|rip|tore|torn|burst|pop|snap|slip|fail|leak|hole,
