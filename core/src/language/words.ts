@@ -7,7 +7,7 @@ export const PAUSE = '<pause>';
 
 const NUMBER = /\d{1,3}(?:,\d{3})+|\d+(?:[.:/]\d+)*/;
 // People star out or disguise letters in words that are hard to write.
-const WORD = /w\/o|[a-zà-ÿ]+(?:['*@\d]+[a-z]+)*(?:[14]\b)?|[&+]/;
+const WORD = /w\/o|[a-zà-ÿ]+(?:(?:['*@]+|[0134])[a-z]+)*(?:[14]\b)?|[&+]/;
 const STOP_MARK = /[.!?;\n]+/;
 const PAUSE_MARK = /[,:()–—…]| - /;
 const TOKEN = new RegExp(

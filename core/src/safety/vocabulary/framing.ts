@@ -7,7 +7,8 @@ export const FRAMING = {
     @denial .. or|nor, @denial .. <pause> .. <pause>? or|nor, nowhere near, far from, nothing like`,
   deniedFiller: `feel|felt|have|had|has|got|get|been|be|am|is|a|an|any|really|actually|currently,
     very|too|that|particularly|even|remotely|use|wear|experience|notice|running|like|actively,
-    at all, sign|thought|history|intention of, think about|of, want|going|plan to, think i|she|it`,
+    at all, sign|thought|history|intention of, think about|of, want|going|plan to, think i|she|it,
+    soaking|changing|losing, going|bleeding through`,
   neverBefore: `had|felt|been|bled|seen .. this|so|such|before|until`,
 
   // It reaches to the end of its sentence, or until a particular person comes up.

@@ -19,7 +19,14 @@ export const SELF_INJURY = {
     broke|lost|ruined .. clean streak, urges .. back|strong|bad|loud, @sharpThing out? again,
     clean for ... until, use|using .. @sharpThing on @their @skin,
     went|gone|go too? deep|deeper ... @blood|stitches, see|watch @themself bleed,
-    did it again ... @skin, hurt|hurting my own body`,
+    did it again ... @skin, hurt|hurting my own body,
+    damage|harm|hurt|pain|injury|cuts|wounds|violence|bad to|on @themself,
+    damage|wound|slash|carve|pinch|burn|scald @themself,
+    punish @themself ... @wound|pain|@sharpThing, @want feel pain, @want .. @sharpThing .. @skin,
+    made|make .. cuts, slicing again, styro|yeeting, barcode .. @skin,
+    cigarette|lighter .. out? on .. @skin|@themself,
+    day|week|month|year clean ... ruin|broke|blew|messed|slipped|until|zero|threw,
+    open|reopen up? .. scars|cuts, found .. blades ... room|bag|drawer|bloody|hidden`,
 
   // An injury that could be an accident, and what tells us that it was not.
   injury: `@wound .. @skin, @skin ... bleed|bled|bleeding, @sharpThing,
