@@ -35,8 +35,9 @@ export function openQueue(folder: Folder) {
       store({ id: uuid(), position: lastPosition, failures: 0, write });
     },
 
-    rewrite({ position }: QueuedWrite, write: Write) {
-      store({ id: uuid(), position, failures: 0, write });
+    /** Keeps the key, so a late copy of the refused write cannot be applied as well. */
+    rewrite(refused: QueuedWrite, write: Write) {
+      store({ ...refused, failures: 0, write });
     },
 
     /** Returns how often the write has now failed. */

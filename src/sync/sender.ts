@@ -1,5 +1,5 @@
-import type { Period } from '@tidewren/core';
-import { differenceBy } from 'es-toolkit/array';
+import { findOverlap, type Period } from '@tidewren/core';
+import { differenceBy, partition } from 'es-toolkit/array';
 import { v4 as uuid } from 'uuid';
 import { hasErrorCode, type Api } from '../api';
 import type { RecordChanges } from '../store/records/changes';
@@ -16,12 +16,16 @@ import type { WriteOf } from './writes';
  */
 export function createSender(api: Api, replica: Replica, notices: Notices) {
   /** Leaves out periods that the user has changed again since: the later write decides those. */
-  function tellTakenBack(queued: QueuedWrite, reason: 'overlap' | 'deleted', refused: Period[]) {
-    const changedLater = replica.queue
+  function unchangedSince(queued: QueuedWrite, periods: Period[]) {
+    const changed = replica.queue
       .all()
       .filter(({ position }) => position > queued.position)
-      .flatMap(({ write }) => ('period' in write ? write.period.id : []));
-    const periods = refused.filter(({ id }) => !changedLater.includes(id));
+      .flatMap(({ write }) => ('period' in write ? write.period : []));
+    return differenceBy(periods, changed, ({ id }) => id);
+  }
+
+  function tellTakenBack(queued: QueuedWrite, reason: 'overlap' | 'deleted', refused: Period[]) {
+    const periods = unchangedSince(queued, refused);
     if (periods.length > 0) {
       notices.add({ id: uuid(), kind: 'periodsTakenBack', reason, periods });
     }
@@ -34,6 +38,21 @@ export function createSender(api: Api, replica: Replica, notices: Notices) {
       const theirs = logOn(replica.settled(), date)?.note ?? '';
       notices.add({ id: uuid(), kind: 'notesTooLong', date, mine, theirs });
       replica.rewrite(queued, { ...write, log: { ...write.log, note: write.base.note } });
+    }
+  }
+
+  /** An imported period is left out when it overlaps another, or has the id of a deleted one. */
+  async function followUpImport(queued: QueuedWrite, leftOut: Period[]) {
+    if (leftOut.length === 0) {
+      return;
+    }
+    await pull(api, replica);
+    const [overlapping, deletedBefore] = partition(unchangedSince(queued, leftOut), period =>
+      Boolean(findOverlap(period, replica.settled().periods)),
+    );
+    tellTakenBack(queued, 'overlap', overlapping);
+    for (const period of deletedBefore) {
+      replica.edit({ kind: 'savePeriod', period: { ...period, id: uuid() } });
     }
   }
 
@@ -78,9 +97,8 @@ export function createSender(api: Api, replica: Replica, notices: Notices) {
           { periods: write.periods, logs: write.logs },
           key,
         );
-        tellTakenBack(
+        await followUpImport(
           queued,
-          'overlap',
           differenceBy(write.periods, stored.periods, ({ id }) => id),
         );
         return stored;
