@@ -29,7 +29,15 @@ async function listen({ env = {}, ...parts }: Options) {
   const settings = readSettings(env);
   const database = openDatabase(settings.databaseUrl);
   const mailer = createSmtpMailer(settings);
-  const server = buildServer({ settings, database, mailer, apple: null, ...parts });
+  const server = buildServer({
+    settings,
+    database,
+    mailer,
+    apple: null,
+    languageModel: null,
+    speechEngine: null,
+    ...parts,
+  });
   const url = await server.listen({ host: settings.host, port: settings.port });
   return {
     url,

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { addAccountRoutes } from './account/routes';
+import type { LanguageModel } from './assistant/model/languageModel';
 import type { AppleVerifier } from './auth/appleVerifier';
 import { addLinkRoutes } from './auth/linkRoutes';
 import type { Mailer } from './auth/mailer';
@@ -11,6 +12,8 @@ import { limitPerMinute } from './http/limitPerMinute';
 import type { LogOutput } from './http/logging';
 import { addRecordRoutes } from './records/routes';
 import type { Settings } from './settings';
+import { addCapabilitiesRoute, addTranscribeRoute } from './speech/routes';
+import type { SpeechEngine } from './speech/speechEngine';
 
 /** Everything outside the server's own code. `main.ts` hands in the real ones. */
 export interface ServerParts {
@@ -19,6 +22,10 @@ export interface ServerParts {
   mailer: Mailer;
   /** Null when Sign in with Apple is not set up. */
   apple: AppleVerifier | null;
+  /** Null when none is set up: every reply is then composed from the facts and the articles. */
+  languageModel: LanguageModel | null;
+  /** Null when voice is not set up. */
+  speechEngine: SpeechEngine | null;
   /** Nothing is logged without it. */
   log?: LogOutput;
 }
@@ -36,12 +43,14 @@ export function buildServer(parts: ServerParts): Api {
     open.addHook('onRequest', limitPerMinute(open, 'client', settings.requestsPerMinute));
     addSignInRoutes(open, parts);
     addLinkRoutes(open, settings);
+    addCapabilitiesRoute(open, parts);
 
     open.register(async (signedIn: Api) => {
       requireSession(signedIn, database);
       addSignOutRoute(signedIn, database);
       addAccountRoutes(signedIn, parts);
       addRecordRoutes(signedIn, database);
+      addTranscribeRoute(signedIn, parts);
     });
   });
   return server;

@@ -1,9 +1,11 @@
+import { createLanguageModel } from './assistant/model/languageModel';
 import { createAppleVerifier } from './auth/appleVerifier';
 import { createSmtpMailer } from './auth/mailer';
 import { buildServer } from './buildServer';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
 import { readSettings } from './settings';
+import { createSpeechEngine } from './speech/speechEngine';
 import { sweep } from './sweep';
 import { HOUR } from './time';
 
@@ -15,6 +17,8 @@ async function main() {
     database,
     mailer: createSmtpMailer(settings),
     apple: settings.appleKey && (await createAppleVerifier(settings.appleKey)),
+    languageModel: settings.assistant && createLanguageModel(settings.assistant),
+    speechEngine: settings.speech && createSpeechEngine(settings.speech),
     log: process.stdout,
   });
 

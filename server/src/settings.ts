@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { EngineSettings } from './engine';
 
 /** The app's iOS bundle id and Android package. */
 export const APP_ID = 'app.tidewren';
@@ -6,6 +7,7 @@ export const APP_ID = 'app.tidewren';
 const required = z.string('is missing');
 const address = (protocol: RegExp, example: string) =>
   required.pipe(z.url({ protocol, error: `must be an address like ${example}` }));
+const engineAddress = address(/^https?$/, 'http://127.0.0.1:8080/v1');
 const wholeNumber = z.string().regex(/^\d+$/, 'must be a whole number').transform(Number);
 const perMinute = wholeNumber.pipe(z.number().min(1, 'must be at least 1'));
 const list = z.string().transform(text => text.split(',').map(item => item.trim()));
@@ -27,6 +29,12 @@ const environmentSchema = z
     APPLE_KEY_ID: z.string().optional(),
     APPLE_PRIVATE_KEY: z.string().optional(),
     ANDROID_CERT_FINGERPRINTS: list.default([]),
+    ASSISTANT_URL: engineAddress.optional(),
+    ASSISTANT_MODEL: z.string().optional(),
+    ASSISTANT_KEY: z.string().optional(),
+    SPEECH_URL: engineAddress.optional(),
+    SPEECH_MODEL: z.string().optional(),
+    SPEECH_KEY: z.string().optional(),
   })
   .superRefine((env, context) => {
     // The team id alone is enough for links to open the app.
@@ -36,6 +44,9 @@ const environmentSchema = z
       }
     }
   });
+
+const engineAt = (url?: string, model?: string, key?: string): EngineSettings | null =>
+  url ? { url, model, key } : null;
 
 /** Throws an error that names every setting that is missing or wrong. */
 export function readSettings(environment: Record<string, string | undefined>) {
@@ -58,6 +69,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     appleTeamId: teamId,
     appleKey: teamId && keyId && privateKey ? { teamId, keyId, privateKey } : null,
     androidCertFingerprints: env.ANDROID_CERT_FINGERPRINTS,
+    assistant: engineAt(env.ASSISTANT_URL, env.ASSISTANT_MODEL, env.ASSISTANT_KEY),
+    speech: engineAt(env.SPEECH_URL, env.SPEECH_MODEL, env.SPEECH_KEY),
   };
 }
 
