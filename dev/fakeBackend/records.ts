@@ -1,7 +1,7 @@
-import { dailyLogSchema, findOverlap } from '@tidewren/core';
+import { findOverlap } from '@tidewren/core';
 import type { ChatMessage, DailyLog, Day, Period } from '@tidewren/core';
 import { v4 as uuid } from 'uuid';
-import { reopensProposal } from '../../server/src/records/rules';
+import { blankLog, reopensProposal } from '../../server/src/records/rules';
 import { PAGE_SIZE, toSyncPage, type Change } from '../../server/src/records/syncPage';
 
 type ChangeOf<Type> = Extract<Change, { type: Type }>;
@@ -37,9 +37,8 @@ export function createRecords() {
     },
 
     mergeLog<Sent extends DailyLog>(sent: Sent, merge: (stored: DailyLog, sent: Sent) => DailyLog) {
-      const stored = logs.get(sent.date)?.record;
       const id = logIds.has(sent.id) ? uuid() : sent.id;
-      const record = stored ? merge(stored, sent) : dailyLogSchema.parse({ ...sent, id });
+      const record = merge(logs.get(sent.date)?.record ?? blankLog({ ...sent, id }), sent);
       logs.set(record.date, { type: 'log', id: record.id, record, cursor: ++cursor });
       logIds.add(record.id);
     },

@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect } from 'kysely';
-import { Pool } from 'pg';
+import { DatabaseError, Pool } from 'pg';
 import type { Tables } from './tables';
 
 /** The pool, or a transaction on it. */
@@ -20,6 +20,9 @@ export function openDatabase(url: string): Database {
   pool.on('connect', client => client.on('error', ignore));
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
+
+export const isUniqueViolation = (error: unknown): boolean =>
+  error instanceof DatabaseError && error.code === '23505';
 
 // Node's socket errors, then PostgreSQL's: connection exception, too many clients, shutting down.
 const OUTAGE_CODES = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|08|53300|57P)/;

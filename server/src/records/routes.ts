@@ -25,7 +25,7 @@ const params = z.object({ id: idSchema });
 function addWriteRoutes(api: Api, db: Database) {
   api.put('/logs/:id', { schema: { params, body: logWriteSchema } }, async request => {
     checkIdsAgree(request.params, request.body);
-    return writeOnce(db, writerOf(request), write => putLog(write, request.body));
+    return putLog(db, writerOf(request), request.body);
   });
 
   api.put(

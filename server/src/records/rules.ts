@@ -1,6 +1,11 @@
-import { addEntries, logEntriesSchema, mergeLogEdit } from '@tidewren/core';
+import { addEntries, logEntriesSchema, mergeLogEdit, NO_ENTRIES } from '@tidewren/core';
 import type { ChatMessage, DailyLog, LogWrite } from '@tidewren/core';
 import { ApiError, invalidField } from '../apiError';
+
+/** What a day's first log is merged into. */
+export function blankLog({ id, date, source, updatedAt }: DailyLog): DailyLog {
+  return { id, date, source, updatedAt, ...NO_ENTRIES };
+}
 
 /** The day's log after an edit. It keeps the id that it was first stored with. */
 export function applyLogWrite(stored: DailyLog, { base, ...edited }: LogWrite): DailyLog {
