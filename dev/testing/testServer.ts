@@ -8,6 +8,7 @@ import { openDatabase } from '../../server/src/db/database';
 import { readSettings } from '../../server/src/settings';
 import { dropDatabase, prepareDatabase } from '../database';
 import { startMailCatcher } from '../mailCatcher';
+import { withToken } from './apiCalls';
 import { anEmail, aProfileRequest } from './factories';
 
 /** Parts to use instead of the usual ones, and settings by their names in the environment. */
@@ -21,9 +22,6 @@ export interface TestUser {
   /** Sends the token, and resolves whatever the status. */
   http: AxiosInstance;
 }
-
-export const withToken = (http: AxiosInstance, token: string): AxiosInstance =>
-  http.create({ headers: { Authorization: `Bearer ${token}` } });
 
 async function listen({ env = {}, ...parts }: Options) {
   const settings = readSettings(env);
