@@ -1,7 +1,8 @@
 import { HEALTH_OFF, type ExportFile } from '@tidewren/core';
 import { dequal } from 'dequal';
 import { buildExport } from '../../src/store';
-import { withToken, type TestServer } from '../testing/testServer';
+import { withToken } from '../testing/apiCalls';
+import type { TestServer } from '../testing/testServer';
 import { seededDice } from './dice';
 import { headlessPhone, idle, MINUTE, type HeadlessPhone } from './headlessPhone';
 import { createLedger } from './ledger';

@@ -1,6 +1,7 @@
 import { LIMITS } from '@tidewren/core';
 import { mediaFile, silentWav } from '../../../dev/testing/audio';
-import { startTestServer, withToken } from '../../../dev/testing/testServer';
+import { withToken } from '../../../dev/testing/apiCalls';
+import { startTestServer } from '../../../dev/testing/testServer';
 
 const speechEngine = { transcribe: jest.fn() };
 let server;
