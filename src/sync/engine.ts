@@ -15,19 +15,21 @@ interface EngineParts {
   notices: Notices;
   timer: Timer;
   disk: Disk;
+  /** Asked before each write, so that a long upload can be cut short. */
+  maySend(): boolean;
   /** Called when a write that failed has waited long enough. */
   onDue(): void;
 }
 
 /** One request at a time, pulls included, so that no reply is older than the one before it. */
-export function createEngine({ api, replica, notices, timer, disk, onDue }: EngineParts) {
+export function createEngine({ api, replica, notices, timer, disk, maySend, onDue }: EngineParts) {
   const send = createSender(api, replica, notices);
   const waiting = new Map<string, Cancel>();
 
   /** Waits for the disk, so that a restart cannot send a refused write again after a later one. */
   async function nextWrite() {
     await disk.flush();
-    return replica.queue.next(({ id }) => waiting.has(id));
+    return maySend() ? replica.queue.next(({ id }) => waiting.has(id)) : undefined;
   }
 
   function holdUp(queued: QueuedWrite) {

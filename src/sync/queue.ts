@@ -19,6 +19,7 @@ export function openQueue(folder: Folder) {
   const saved = folder.names(QUEUE).flatMap(name => folder.read(name, queuedWriteSchema) ?? []);
   const byPosition = new Map(saved.map(queued => [queued.position, queued]));
   let lastPosition = saved.at(-1)?.position ?? 0;
+  const all = () => [...byPosition.values()];
 
   function store(queued: QueuedWrite) {
     byPosition.set(queued.position, queued);
@@ -27,7 +28,11 @@ export function openQueue(folder: Folder) {
 
   return {
     size: () => byPosition.size,
-    all: () => [...byPosition.values()],
+    all,
+    after: ({ position }: QueuedWrite): Write[] =>
+      all()
+        .filter(later => later.position > position)
+        .map(later => later.write),
     has: ({ position }: QueuedWrite) => byPosition.has(position),
 
     add(write: Write) {

@@ -1,4 +1,4 @@
-import { findOverlap, type Period } from '@tidewren/core';
+import { findOverlap, type DailyLog, type Period } from '@tidewren/core';
 import { differenceBy, partition } from 'es-toolkit/array';
 import { v4 as uuid } from 'uuid';
 import { hasErrorCode, type Api } from '../api';
@@ -8,7 +8,13 @@ import type { Notices } from './notices';
 import { pull } from './pull';
 import type { QueuedWrite } from './queue';
 import type { Replica } from './replica';
-import type { WriteOf } from './writes';
+import type { Write, WriteOf } from './writes';
+
+const replacesNote = (write: Write, { date, note }: DailyLog) =>
+  write.kind === 'saveLog' &&
+  write.log.date === date &&
+  write.base.note === note &&
+  write.log.note !== note;
 
 /**
  * Gives a function that sends one write and acts on the server's answer, a refusal included.
@@ -18,9 +24,8 @@ export function createSender(api: Api, replica: Replica, notices: Notices) {
   /** Leaves out periods that the user has changed again since: the later write decides those. */
   function unchangedSince(queued: QueuedWrite, periods: Period[]) {
     const changed = replica.queue
-      .all()
-      .filter(({ position }) => position > queued.position)
-      .flatMap(({ write }) => ('period' in write ? write.period : []));
+      .after(queued)
+      .flatMap(write => ('period' in write ? write.period : []));
     return differenceBy(periods, changed, ({ id }) => id);
   }
 
@@ -33,12 +38,15 @@ export function createSender(api: Api, replica: Replica, notices: Notices) {
 
   async function askWhichNote(queued: QueuedWrite, write: WriteOf<'saveLog'>) {
     await pull(api, replica);
-    if (replica.queue.has(queued)) {
-      const { date, note: mine } = write.log;
+    if (!replica.queue.has(queued)) {
+      return;
+    }
+    const { date, note: mine } = write.log;
+    if (!replica.queue.after(queued).some(later => replacesNote(later, write.log))) {
       const theirs = logOn(replica.settled(), date)?.note ?? '';
       notices.add({ id: uuid(), kind: 'notesTooLong', date, mine, theirs });
-      replica.rewrite(queued, { ...write, log: { ...write.log, note: write.base.note } });
     }
+    replica.rewrite(queued, { ...write, log: { ...write.log, note: write.base.note } });
   }
 
   /** An imported period is left out when it overlaps another, or has the id of a deleted one. */

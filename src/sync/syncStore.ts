@@ -52,6 +52,7 @@ export function startSync({ phone, api, folder, replica, notices, saveLog, onEra
 
   const deletion = createStore(() => ({ isPending: false }));
   keepSaved(deletion, folder, DELETION, z.object({ isPending: z.boolean() }));
+  const isDeleting = () => deletion.getState().isPending;
 
   const engine = createEngine({
     api,
@@ -59,11 +60,12 @@ export function startSync({ phone, api, folder, replica, notices, saveLog, onEra
     notices,
     timer,
     disk,
+    maySend: () => !isDeleting(),
     onDue: () => scheduler.request(),
   });
   const scheduler = createScheduler({
     round: (): Promise<void> =>
-      deletion.getState().isPending ? api.account.erase().then(onErased) : engine.round(),
+      isDeleting() ? api.account.erase().then(onErased) : engine.round(),
     isOnline: () => device.getState().online,
     timer,
   });
@@ -78,7 +80,7 @@ export function startSync({ phone, api, folder, replica, notices, saveLog, onEra
       unsentCount,
       hasPulled,
       notices: notices.store.getState().all,
-      deletion: deletion.getState().isPending ? 'pending' : 'none',
+      deletion: isDeleting() ? 'pending' : 'none',
     };
   }
 
@@ -125,6 +127,14 @@ export function startSync({ phone, api, folder, replica, notices, saveLog, onEra
     }
   }
 
+  function reportDisk({ failures }: { failures: number }) {
+    if (failures === 0) {
+      notices.remove(DISK_NOTICE.id);
+    } else if (failures === 1) {
+      notices.add(DISK_NOTICE);
+    }
+  }
+
   const sources = [
     device,
     deletion,
@@ -138,9 +148,7 @@ export function startSync({ phone, api, folder, replica, notices, saveLog, onEra
     replica.unsent.subscribe((now, before) => now.count > before.count && scheduler.request()),
     device.subscribe((now, before) => now.online && !before.online && retry()),
     lifecycle.watch(activity => activity === 'active' && retry()),
-    disk.health.subscribe(({ failures }) =>
-      failures > 0 ? notices.add(DISK_NOTICE) : notices.remove(DISK_NOTICE.id),
-    ),
+    disk.health.subscribe(reportDisk),
   ];
   void retry();
 

@@ -53,6 +53,7 @@ export function createSessionKeeper(phone: Phone, saved: StoreApi<SavedSession>)
   }
 
   async function restore() {
+    live.getState().session?.stop();
     await finishWipe();
     const { user } = saved.getState();
     const token = user && (await keychain.readToken());
@@ -94,7 +95,8 @@ export function createSessionKeeper(phone: Phone, saved: StoreApi<SavedSession>)
     const uidToWipe = because === 'expired' ? null : (session.user.profile?.uid ?? null);
     saved.setState({ user: null, signedOutBecause: because, uidToWipe });
     close();
-    await Promise.all([keychain.clearToken(), finishWipe()]);
+    // Whichever of these fails is done again at the next launch.
+    await Promise.allSettled([keychain.clearToken(), finishWipe()]);
     await disk.flush();
   }
 
