@@ -16,7 +16,10 @@ export interface Clause {
 }
 
 export function tenseOf({ terms }: Clause): 'past' | 'present' | undefined {
-  const verb = textsOf(terms).find(text => PAST_VERBS.has(text) || PRESENT_VERBS.has(text));
+  // The "can" of "can you log" says nothing about when.
+  const verb = textsOf(terms.filter(term => !is(term, 'request'))).find(
+    text => PAST_VERBS.has(text) || PRESENT_VERBS.has(text),
+  );
   if (verb === undefined) {
     return undefined;
   }
@@ -52,7 +55,8 @@ function splitAtEveryJoint(terms: Term[]): Clause[] {
   const pieces = [current];
   for (const term of terms) {
     const isJoint = is(term, ...JOINTS);
-    const isBreak = isJoint || opensClause(term, terms[term.index - 1], terms[term.index + 1]);
+    const opens = opensClause(term, terms[term.index - 1], terms[term.index + 1]);
+    const isBreak = isJoint || (opens && !isOnlyDays(current));
     if (isBreak && current.terms.length > 0) {
       current = { terms: [], joint: [] };
       pieces.push(current);
@@ -83,6 +87,9 @@ function continuesList(left: Clause, right: Clause): boolean {
     return false;
   }
   if (has(right.terms, 'day') && has(left.terms, 'day')) {
+    return false;
+  }
+  if (!isAnd && has(left.terms, 'plan')) {
     return false;
   }
   if (hasVerb(right)) {

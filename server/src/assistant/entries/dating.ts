@@ -2,7 +2,7 @@ import { SYMPTOMS, type Day } from '@tidewren/core';
 import { headOf, tenseOf, type Clause } from './clauses';
 import { findWhens, type When } from './dayPhrases';
 import type { Mention } from './mentions';
-import { has, is, isContent, termsBetween } from './terms';
+import { has, is, isContent, isUnknown, termsBetween, textsOf } from './terms';
 
 const SLEEP_IDS = new Set<string | undefined>(
   SYMPTOMS.filter(({ category }) => category === 'sleep').map(({ id }) => id),
@@ -32,9 +32,17 @@ function belongsToCause(clause: Clause, mention: Mention, when: When): boolean {
   );
 }
 
+/** "exam tomorrow so stressed", "no poo in three days": a feeling is now, whatever lies ahead. */
+const belongsToEvent = ({ terms }: Clause, { meaning }: Mention, when: When) =>
+  is(when.term, 'future') &&
+  ['symptom', 'stress'].includes(meaning.kind) &&
+  terms.some(term => isUnknown(term) || is(term, 'negation'));
+
 /** Days either lead ("Monday cramps Tuesday tired") or trail ("cramps Monday tired Tuesday"). */
 function ownWhen({ clause, mentions, whens }: Passage, mention: Mention): When | undefined {
-  const usable = whens.filter(when => !belongsToCause(clause, mention, when));
+  const usable = whens.filter(
+    when => !belongsToCause(clause, mention, when) && !belongsToEvent(clause, mention, when),
+  );
   const previous = usable.findLast(({ term }) => term.index < mention.anchor.index);
   const next = usable.find(({ term }) => term.index >= mention.anchor.index);
   const daysLead = (whens[0]?.term.index ?? 0) < (mentions[0]?.anchor.index ?? 0);
@@ -66,16 +74,26 @@ const repeatsLast = ({ clause: { terms }, mentions }: Passage) =>
   !has(terms, 'negation', 'gone') &&
   (has(terms, 'again') || !has(terms, 'verb', 'feel', 'self'));
 
+/** "I have yoga on Friday" and "flying to Rome on Friday" mean the Friday to come. */
+function liesAhead({ clause, meaning, anchor }: Mention, when: When): boolean {
+  const tense = tenseOf(clause);
+  const isSettingOff =
+    !tense && meaning.kind === 'travel' && textsOf([anchor]).some(text => text.endsWith('ing'));
+  const looksBack = textsOf(clause.terms).some(text =>
+    ['been', 'had', 'since', 'last'].includes(text),
+  );
+  return (
+    is(when.term, 'weekday', 'weekend', 'dayOfMonth') &&
+    (tense === 'present' || isSettingOff) &&
+    !looksBack
+  );
+}
+
 function daysOf(mention: Mention, when: When | undefined, today: Day): Day[] {
   if (!when || (is(when.term, 'lastNight') && isSleep(mention))) {
     return [today];
   }
-  // A weekday with the present tense lies ahead: "I'm flying on Friday".
-  if (
-    is(when.term, 'weekday', 'weekend', 'dayOfMonth') &&
-    has(mention.clause.terms, 'ahead') &&
-    tenseOf(mention.clause) !== 'past'
-  ) {
+  if (liesAhead(mention, when)) {
     return [];
   }
   if (mention.meaning.kind === 'period') {

@@ -9,7 +9,16 @@ import {
   type Day,
 } from '@tidewren/core';
 import { en } from 'chrono-node';
-import { has, is, isContent, numbersOf, termsBetween, textsOf, type Term } from './terms';
+import {
+  has,
+  is,
+  isContent,
+  isUnknown,
+  numbersOf,
+  termsBetween,
+  textsOf,
+  type Term,
+} from './terms';
 import { WEEKDAYS, type DAY_PHRASES } from './vocabulary/time';
 
 /** Each day of a range becomes a card to confirm, so a longer range keeps its last week. */
@@ -111,17 +120,23 @@ function toWhen(terms: Term[], group: [Term, ...Term[]], anchors: Anchors): When
     : { term, firstDay, days: named };
 }
 
+/** Not so in "the first lesson" or "sat in the sun". */
+function namesADay(term: Term, previous: Term | undefined, next: Term | undefined): boolean {
+  if (is(term, 'satOrSun')) {
+    return (
+      (!previous || isContent(previous) || is(previous, 'since', 'and')) &&
+      !isUnknown(next) &&
+      !is(next, 'preposition', 'setting', 'verb')
+    );
+  }
+  return is(term, 'day') && !(is(term, 'dayOfMonth') && isUnknown(next));
+}
+
 /** The times that a clause names, in the order in which it names them. */
 export function findWhens(terms: Term[], anchors: Anchors): When[] {
   const groups: [Term, ...Term[]][] = [];
   terms.forEach((term, index) => {
-    // "the first time" and "the second pill" are not days of the month.
-    if (
-      !is(term, 'day') ||
-      (is(term, 'dayOfMonth') &&
-        terms[index + 1]?.senses.length === 0 &&
-        isContent(terms[index + 1]))
-    ) {
+    if (!namesADay(term, terms[index - 1], terms[index + 1])) {
       return;
     }
     const group = groups.at(-1);

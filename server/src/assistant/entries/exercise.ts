@@ -1,7 +1,17 @@
 import { LIMITS } from '@tidewren/core';
-import { JOINTS, tenseOf } from './clauses';
-import type { Mention } from './mentions';
-import { has, is, isContent, isName, numbersOf, termsBetween, textsOf, type Term } from './terms';
+import { JOINTS, tenseOf, type Clause } from './clauses';
+import { byPlace, type Mention } from './mentions';
+import {
+  has,
+  is,
+  isContent,
+  isName,
+  isUnknown,
+  numbersOf,
+  termsBetween,
+  textsOf,
+  type Term,
+} from './terms';
 import type { DURATION_PHRASES } from './vocabulary/time';
 
 /** How many terms apart an activity and its duration may be. */
@@ -20,8 +30,8 @@ const MINUTES: Record<keyof typeof DURATION_PHRASES, (numbers: number[]) => numb
 const isDuration = (role: string): role is keyof typeof MINUTES => role in MINUTES;
 
 function minutesIn(term: Term): number {
-  const role = term.roles.find(isDuration);
-  return role ? Math.round(MINUTES[role](numbersOf(term))) : 0;
+  const role = term.roles.find(isDuration) ?? 'minutes';
+  return Math.round(MINUTES[role](numbersOf(term)));
 }
 
 /** The terms around this one, as far as the joints on either side. */
@@ -32,12 +42,24 @@ function pieceAround(terms: Term[], term: Term): Term[] {
   return terms.slice(start, end);
 }
 
+/** The 40 of "walked 20 minutes on Monday and 40 today". */
+function isMoreMinutes(terms: Term[], term: Term): boolean {
+  if (!isUnknown(term) || !term.words[0]?.keys.includes('#')) {
+    return false;
+  }
+  const piece = pieceAround(terms, term);
+  return (
+    has(terms.slice(0, term.index), 'minutes') &&
+    has(piece, 'day') &&
+    !has(piece, 'duration', 'setting') &&
+    !isContent(terms[term.index + 1])
+  );
+}
+
 /** The activity that lasted this long, if the duration is not that of a headache or a nap. */
 function activityOf(terms: Term[], duration: Term, activities: Mention[]): Mention | undefined {
   const piece = pieceAround(terms, duration);
-  const standsAlone = piece.every(
-    term => term === duration || !isContent(term) || term.senses.length === 0,
-  );
+  const standsAlone = piece.every(term => term === duration || !isContent(term) || isUnknown(term));
   const apart = ({ anchor }: Mention) => Math.abs(anchor.index - duration.index);
   return activities
     .filter(activity => apart(activity) <= REACH)
@@ -63,24 +85,26 @@ function isReportedAsDone(terms: Term[], { anchor, clause }: Mention): boolean {
   return !has(lead, 'cause', 'setting', 'scarcely') && (isDone || isBare || has(lead, 'request'));
 }
 
-/** The minutes of each activity that was done: 0 when they were not said, or cannot be true. */
-export function timeActivities(terms: Term[], mentions: Mention[]): Map<Mention, number> {
+/**
+ * Replaces each mention of exercise with its sessions: one for each duration, so that each has its
+ * own day in "ran 50 minutes yesterday and 30 minutes today".
+ */
+export function withSessions(terms: Term[], clauses: Clause[], mentions: Mention[]): Mention[] {
   const activities = mentions.filter(({ meaning }) => meaning.kind === 'exercise');
-  const timed = new Map<Mention, number>();
-  for (const duration of terms.filter(term => is(term, 'duration'))) {
+  const timed: Mention[] = [];
+  let untimed = activities;
+  for (const duration of terms.filter(term => is(term, 'duration') || isMoreMinutes(terms, term))) {
     const activity =
-      activityOf(
-        terms,
-        duration,
-        activities.filter(each => !timed.has(each)),
-      ) ?? activityOf(terms, duration, activities);
-    if (activity) {
-      const minutes = (timed.get(activity) ?? 0) + minutesIn(duration);
-      timed.set(activity, minutes <= LIMITS.exerciseMinutes ? minutes : 0);
+      activityOf(terms, duration, untimed) ?? activityOf(terms, duration, activities);
+    const minutes = minutesIn(duration);
+    if (activity && minutes <= LIMITS.exerciseMinutes) {
+      const anchor = untimed.includes(activity) ? activity.anchor : duration;
+      const clause = clauses.find(each => each.terms.includes(anchor)) ?? activity.clause;
+      timed.push({ ...activity, anchor, clause, minutes });
+      untimed = untimed.filter(other => other !== activity);
     }
   }
   // Beside a timed activity, the rest only say more about it: "went to the gym, ran 20 minutes".
-  return timed.size > 0
-    ? timed
-    : new Map(activities.filter(each => isReportedAsDone(terms, each)).map(each => [each, 0]));
+  const sessions = timed.length > 0 ? timed : untimed.filter(each => isReportedAsDone(terms, each));
+  return [...mentions.filter(mention => !activities.includes(mention)), ...sessions].sort(byPlace);
 }

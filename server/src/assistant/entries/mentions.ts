@@ -15,7 +15,12 @@ export interface Mention {
   clause: Clause;
   /** Said not to be there, or to be over. */
   isDenied: boolean;
+  /** How long an exercise lasted, if that was said. */
+  minutes?: number;
 }
+
+export const byPlace = (a: { anchor: Term }, b: { anchor: Term }): number =>
+  a.anchor.index - b.anchor.index;
 
 /** True of "low" in "feeling a bit low today", and not in "low battery" or "my battery is low". */
 function isFelt(terms: Term[], term: Term): boolean {
@@ -27,7 +32,10 @@ function isFelt(terms: Term[], term: Term): boolean {
         !is(other, 'mild', 'strong', 'filler', 'only', 'again', 'day', 'verb', 'negation'),
     );
   const next = terms[term.index + 1];
+  // Straight after "I" it is a verb: "I wiped".
+  const isVerb = term.words.length === 1 && is(terms[term.index - 1], 'self');
   return (
+    !isVerb &&
     (!lead || is(lead, 'feel', 'self', 'me', 'or', 'request', 'habit', ...JOINTS)) &&
     (!next || isName(next) || !(isContent(next) || is(next, 'article')))
   );
@@ -71,12 +79,10 @@ export function findMentions(terms: Term[], clauses: Clause[]): Mention[] {
   }));
 
   const clauseOf = new Map(clauses.flatMap(clause => clause.terms.map(term => [term, clause])));
-  return [...alone, ...linked]
-    .sort((a, b) => a.anchor.index - b.anchor.index)
-    .flatMap(found => {
-      const clause = clauseOf.get(found.anchor);
-      return clause ? turnedIfOpposite({ ...found, clause }) : [];
-    });
+  return [...alone, ...linked].sort(byPlace).flatMap(found => {
+    const clause = clauseOf.get(found.anchor);
+    return clause ? turnedIfOpposite({ ...found, clause }) : [];
+  });
 }
 
 /** To deny having slept well is to report a restless night. */

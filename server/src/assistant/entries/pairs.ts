@@ -83,7 +83,7 @@ function sharedByList(terms: Term[], link: Link, taken: Set<Term>): Link[] {
     ({ topic }) => !taken.has(topic) && !isName(topic) && isContent(topic),
   );
   const isListed = (term: Term) =>
-    is(term, 'and', 'or', 'comma', 'filler') || others.some(({ topic }) => topic === term);
+    is(term, 'and', 'or', 'comma', 'filler', 'again') || others.some(({ topic }) => topic === term);
   return others.filter(({ topic }) => {
     const gap = termsBetween(terms, topic, link.topic);
     return has(gap, 'and', 'or', 'comma') && gap.every(isListed);
@@ -102,5 +102,7 @@ export function findLinks(terms: Term[]): Link[] {
     }
     return nearest ?? [];
   });
-  return links.flatMap(link => [link, ...sharedByList(terms, link, taken)]);
+  return links.flatMap(link =>
+    link.sense.pair?.isOutcome ? link : [link, ...sharedByList(terms, link, taken)],
+  );
 }

@@ -2,7 +2,7 @@ import type { Day, ProposedLog, SymptomId } from '@tidewren/core';
 import { toClauses } from './clauses';
 import { applyCorrections } from './corrections';
 import { dateMentions } from './dating';
-import { timeActivities } from './exercise';
+import { withSessions } from './exercise';
 import { findNote, mealText } from './freeText';
 import { findMentions, type Mention } from './mentions';
 import { gatherByDay } from './proposals';
@@ -30,7 +30,6 @@ export function readEntries(message: string, today: Day): ProposedLog[] {
   const reported = mentions.filter(
     mention => !mention.isDenied && mention.terms.every(term => reports.has(term)),
   );
-  const activities = timeActivities(terms, reported);
 
   function entryOf(mention: Mention): Omit<ProposedLog, 'date'> | undefined {
     const { kind, id } = mention.meaning;
@@ -47,10 +46,8 @@ export function readEntries(message: string, today: Day): ProposedLog[] {
         return { travel: true };
       case 'stress':
         return { stress: stressLevel(mention) };
-      case 'exercise': {
-        const minutes = activities.get(mention);
-        return minutes === undefined ? undefined : { exercise: [{ type: id, minutes }] };
-      }
+      case 'exercise':
+        return { exercise: [{ type: id, minutes: mention.minutes ?? 0 }] };
       case 'meal': {
         const meal = mealText(message, mention, mentions);
         return meal ? { meals: [meal] } : undefined;
@@ -60,7 +57,8 @@ export function readEntries(message: string, today: Day): ProposedLog[] {
     }
   }
 
-  const entries = dateMentions(clauses, reported, today).flatMap(({ mention, day }) => {
+  const dated = dateMentions(clauses, withSessions(terms, clauses, reported), today);
+  const entries = dated.flatMap(({ mention, day }) => {
     const entry = entryOf(mention);
     return entry ? { date: day, ...entry } : [];
   });

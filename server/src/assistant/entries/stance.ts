@@ -1,5 +1,5 @@
 import { headOf, JOINTS, startsSentence, tenseOf, type Clause } from './clauses';
-import { has, is, isContent, textsOf, type Term } from './terms';
+import { has, is, isContent, isName, textsOf, type Term } from './terms';
 
 /** How a clause is meant. Only a report of the user's own day holds entries. */
 type Stance = 'report' | 'question' | 'hypothetical' | 'plan' | 'generality' | 'otherPerson';
@@ -31,23 +31,40 @@ const isBodily = (term: Term) =>
 function hasUnknownSubject({ terms }: Clause): boolean {
   const verbAt = terms.findIndex(term => is(term, 'thirdPerson'));
   const lead = terms.slice(0, Math.max(verbAt, 0));
-  const subject = lead.filter(isContent);
+  const subject = lead.findLast(isContent);
   const rest = terms.slice(verbAt + 1);
   const jointAt = rest.findIndex(term => is(term, 'preposition', 'cause', 'setting', ...JOINTS));
   return (
-    subject.length > 0 &&
-    subject.every(term => term.senses.every(({ part }) => part === 'detail')) &&
+    subject !== undefined &&
+    subject.senses.every(({ part }) => part === 'detail') &&
     !has(lead, 'self', 'feel', 'verb', 'preposition', 'setting', ...JOINTS) &&
     (jointAt < 0 ? rest : rest.slice(0, jointAt)).some(isBodily)
   );
 }
 
-/** "the kids are driving me mad" */
-const involvesUser = ({ terms }: Clause) => textsOf(terms).includes('me');
+/** "the kids are driving me mad", "everyone is getting on my nerves" */
+const involvesUser = ({ terms }: Clause) =>
+  textsOf(terms).includes('me') || textsOf(terms.filter(isName)).includes('my');
 
 function isAboutAnother(clause: Clause): boolean {
   const subject = headOf({ ...clause, terms: clause.terms.filter(term => !is(term, 'day')) });
   return (is(subject, 'person') || hasUnknownSubject(clause)) && !involvesUser(clause);
+}
+
+/** "I get cramps every month", but not "cramps every day since Monday". */
+const isHabit = ({ terms }: Clause) =>
+  has(terms, 'habit') && !has(terms, 'today', 'yesterday', 'lastNight', 'lastDays', 'since');
+
+/** "yoga for back pain", typed as if into a search box. */
+function isSearch(clause: Clause): boolean {
+  const { terms } = clause;
+  const purpose = terms.find((_, index) => terms[index - 1]?.words.at(-1)?.text === 'for');
+  const isForSymptom = purpose?.senses.some(
+    ({ meaning, part }) => meaning.kind === 'symptom' && part !== 'detail',
+  );
+  return (
+    Boolean(isForSymptom) && !tellsOfADay(clause) && !tenseOf(clause) && !has(terms, 'duration')
+  );
 }
 
 function ownStance(clause: Clause, next: Clause | undefined): Stance | undefined {
@@ -61,7 +78,7 @@ function ownStance(clause: Clause, next: Clause | undefined): Stance | undefined
   if (has(terms, 'plan')) {
     return 'plan';
   }
-  if (has(terms, 'general') || (has(terms, 'habit') && !has(terms, 'day'))) {
+  if (has(terms, 'general') || isHabit(clause) || isSearch(clause)) {
     return 'generality';
   }
   return isAboutAnother(clause) ? 'otherPerson' : undefined;
@@ -80,7 +97,10 @@ function carriesOn(stance: Stance, clause: Clause): boolean {
     case 'generality':
       return !has(terms, 'day') && tenseOf(clause) !== 'past';
     case 'question':
-      return !(tellsOfADay(clause) || tenseOf(clause)) || has(joint, 'and');
+      // "show me the days I was bloated"
+      return joint.length === 0
+        ? tenseOf(clause) === 'past' && !has(terms, 'day')
+        : has(joint, 'and') || !(tellsOfADay(clause) || tenseOf(clause));
     case 'plan':
       return !tellsOfADay(clause) && !tenseOf(clause) && !has(joint, 'because', 'comma');
     case 'otherPerson':

@@ -92,6 +92,9 @@ export const has = (terms: Term[], ...roles: Role[]): boolean =>
 /** A word about the world, known or not, as against grammar and time. */
 export const isContent = (term: Term | undefined): boolean => term?.roles.length === 0;
 
+export const isUnknown = (term: Term | undefined): boolean =>
+  isContent(term) && term?.senses.length === 0;
+
 /** Whether the term means something with no help from another. */
 export const isName = (term: Term): boolean => term.senses.some(({ part }) => part === 'names');
 

@@ -9,12 +9,14 @@ const LONGEST_TYPO = 18;
 const LEAST_SIMILARITY = 0.7;
 
 const DIALECTS = ['english', 'english/american', 'english/british'];
+const wordsOfRarity = (...rarities: number[]) =>
+  new Set(
+    DIALECTS.flatMap(dialect => rarities.flatMap(rarity => wordlist[`${dialect}/${rarity}`] ?? [])),
+  );
 
-// Past 50 a word is more often a slip than meant: "tiered" for "tired".
-const RARITIES = [10, 20, 35, 40, 50];
-const REAL_WORDS = new Set(
-  DIALECTS.flatMap(dialect => RARITIES.flatMap(rarity => wordlist[`${dialect}/${rarity}`] ?? [])),
-);
+const REAL_WORDS = wordsOfRarity(10, 20, 35, 40, 50);
+/** More often a slip than meant, as "tiered" is for "tired", but never two words run together. */
+const RARE_WORDS = wordsOfRarity(55, 60, 70);
 
 /** Two words that share a key sound alike, or are about one slip apart. */
 const likenessKeys = (word: string) => [
@@ -63,9 +65,11 @@ export function createSpeller(vocabulary: string[]): (word: string) => string[] 
 
   /** "backpain" */
   const separated = (typo: string) =>
-    [...typo]
-      .map((_, index) => [typo.slice(0, index), typo.slice(index)])
-      .find(parts => parts.every(part => part.length > 1 && known.has(part)));
+    RARE_WORDS.has(typo)
+      ? undefined
+      : [...typo]
+          .map((_, index) => [typo.slice(0, index), typo.slice(index)])
+          .find(parts => parts.every(part => part.length > 1 && known.has(part)));
 
   return word => {
     const spelled = isWord(word) ? word : unstretched(word);

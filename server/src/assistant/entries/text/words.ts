@@ -7,6 +7,7 @@ interface Token {
   text: string;
   start: number;
   end: number;
+  isPlace?: boolean;
 }
 
 export interface Word extends Token {
@@ -41,16 +42,17 @@ function plainForms(written: string, spell: Speller): string[] {
 }
 
 /** "to Rome" is no typo of "to rode". */
-const isPlaceOrPerson = (written: string, previous = '') =>
-  ['to', 'in', 'with'].includes(previous) && /^\p{Lu}\p{Ll}/u.test(written);
+const looksLikePlace = (written: string, previous = '') =>
+  ['to', 'in', 'from'].includes(previous) &&
+  /^\p{Lu}\p{Ll}/u.test(written) &&
+  !written.endsWith('day');
 
 const tokenise = (message: string, spell: Speller): Token[] =>
   [...message.matchAll(TOKEN)].flatMap(({ 0: written, index: start }, index, all) => {
-    const speller = isPlaceOrPerson(written, all[index - 1]?.[0])
-      ? (name: string) => [name]
-      : spell;
+    const isPlace = looksLikePlace(written, all[index - 1]?.[0]);
+    const speller: Speller = isPlace ? name => [name] : spell;
     const texts = plainForms(written.toLowerCase().replace('’', "'"), speller);
-    return texts.map(text => ({ text, start, end: start + written.length }));
+    return texts.map(text => ({ text, start, end: start + written.length, isPlace }));
   });
 
 /** How many tokens from `index` on are a filler: "um", or "you know" before a comma. */
@@ -90,9 +92,9 @@ function withDigits(tokens: Token[]): Token[] {
 
 /** The message in lower case, with shorthand written out, typos mended and numbers as digits. */
 export const toWords = (message: string, spell: Speller): Word[] =>
-  withDigits(withoutFillers(tokenise(message, spell))).map(({ text, start, end }) => ({
+  withDigits(withoutFillers(tokenise(message, spell))).map(({ text, start, end, isPlace }) => ({
     text,
     start,
     end,
-    keys: [`=${text}`, stemmer(text), ...placeholdersOf(text)],
+    keys: [`=${text}`, stemmer(text), ...(isPlace ? ['#place'] : placeholdersOf(text))],
   }));

@@ -1,7 +1,7 @@
 import { CANNOT, FEEL, GO, HAVE, HIGH, KEEP, LOW, OFTEN } from './common';
 import type { SymptomWordings } from './wording';
 
-const DISCHARGE = 'discharge, cervical? mucus|mucous|fluid, cm, secretion';
+const DISCHARGE = 'discharge, cervical? mucus|mucous|fluid, cm, =secretions';
 const VULVA = `vagina, vaginal, vaginally, vulva, vulval, vulvar, labia, down there|below, downstairs,
   =privates, private|lady|girl parts|bits|area, =bits, crotch, genital, vag, fanny, hoo ha, coochie,
   nether regions, intimate area?, between legs, vajayjay`;
@@ -64,11 +64,14 @@ export const BODY_WORDINGS = {
   chills: {
     names: `=chills, shiver, shivery, ${CANNOT} get|stay|keep warm, ${CANNOT} warm up, goosebumps,
       teeth are|were? chattering, cold sweat|flash, =chilled|cold|frozen to bone, shaking with cold`,
-    feelings: '=freezing, chilly, cold',
+    feelings: '=freezing, =chilly, cold',
   },
   fever: {
     names: `fever, feverish, febrile, burning up, run|ran|got|spiked|${HAVE} slight? temperature`,
-    pairs: [{ topic: 'temperature, thermometer', detail: `${HIGH}, #fever` }],
+    pairs: [
+      { topic: 'temperature', detail: HIGH },
+      { topic: 'temperature, thermometer', detail: '#fever', isOutcome: true },
+    ],
   },
   swelling: {
     names: `swollen, =swelling, =swelled, puffy, puffed up, water|fluid retention, edema, oedema,
@@ -117,6 +120,7 @@ export const BODY_WORDINGS = {
 const SEX = `sex, intercourse, slept with|together, hook up, made love, did deed, we did it, shag,
   =were|=got|=was intimate, got laid|busy, bd, baby dance, quickie`;
 const BARRIER = 'condom|protection|contraception|rubber';
+const BROKEN_CONDOM = 'condom broke|split|ripped|tore|burst|slipped, condom came|fell off';
 const TEST = 'pregnancy? test, hpt, pee|=peed on stick, clearblue, clear blue, 1th response';
 
 export const EVENT_WORDINGS = {
@@ -131,13 +135,13 @@ export const EVENT_WORDINGS = {
     ],
   },
   sex_unprotected: {
-    names: 'unsafe sex, bareback, raw dog',
+    names: `unsafe sex, bareback, raw dog, ${BROKEN_CONDOM}`,
     pairs: [
       {
         topic: SEX,
         detail: `unprotected, no|without|forgot|skipped using? ${BARRIER}, pull out, withdrawal, raw,
           not|never use|wear|have ${BARRIER}|anything|1, no|without birth control, without anything|1,
-          condom broke|split|ripped|tore|burst|slipped, condom came|fell off, not bother with ${BARRIER}`,
+          ${BROKEN_CONDOM}, not bother with ${BARRIER}`,
         isOutcome: true,
       },
     ],

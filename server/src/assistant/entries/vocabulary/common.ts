@@ -10,15 +10,15 @@ export const BE = 'am|is|are|was|were|be|been';
 export const CANNOT = 'can|could not';
 
 /** What can be said of many topics. */
-export const GOOD = `good, great, amazing, wonderful, fantastic, brilliant, excellent, lovely, nice,
+export const GOOD = `good, great, amazing, =wonderful, fantastic, brilliant, excellent, =lovely, nice,
   awesome, perfect, best, incredible, fab, fabulous, beautiful, beautifully, glorious, superb`;
 
-export const BAD = `bad, badly, awful, terrible, horrible, horrid, dreadful, horrendous, horrific,
+export const BAD = `bad, badly, awful, terrible, horrible, horrid, =dreadful, horrendous, horrific,
   worst, rough, rubbish, crap, crappy, shit, shitty, lousy, poor, poorly, atrocious, trash,
   garbage, shocking, sucked, rotten, not good|great`;
 
 export const HIGH = `high, higher, sky high, through roof, off charts|scale, increased, raised,
-  elevated, huge, massive, enormous, crazy, insane, wild, raging, strong, soaring, spiked, surge,
+  elevated, huge, massive, enormous, crazy, insane, wild, =raging, strong, soaring, spiked, surge,
   is|was|gone|went up, out of control, in overdrive, peak`;
 
 export const LOW = `low, lower, zero, 0, nil, non existent, nonexistent, down, dropped, dipped, dip,

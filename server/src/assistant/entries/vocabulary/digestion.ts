@@ -8,16 +8,16 @@ const VOMIT = 'vomit|puke|barf|hurl|spew|vom|chunder';
 
 export const DIGESTION_WORDINGS = {
   bloating: {
-    names: `bloat, bloaty, distended, food baby, ${FEEL} balloon|whale|blimp, ${FEEL} beach ball,
+    names: `bloat, bloaty, distended, food baby, ${FEEL} beached? balloon|whale|blimp, ${FEEL} beach ball,
       look|=am #? months pregnant, look pregnant, blown|blew|puffed|swollen up balloon`,
     pairs: [
       {
         topic: `${BELLY}, lower belly|stomach|tummy|abdomen, middle`,
-        detail: `swollen, swell, puffy, puffed, balloon, huge, massive, enormous, inflated, blown up,
+        detail: `swollen, swell, puffy, puffed up?, balloon, huge, massive, enormous, inflated, blown up,
           tight, drum, stick out, beach ball, hard, round, twice size, bulging, watermelon`,
       },
       {
-        topic: 'jeans, trousers, pants, waistband, skirt, leggings',
+        topic: 'jeans, trousers, pants, waistband, skirt, =leggings',
         detail: `tight, not even? button|fit|zip|close|fasten, not do up, unbutton, undo, dig,
           will|would|can|could not button|fit|zip|close|fasten, will|can|could not do up`,
       },
@@ -56,7 +56,7 @@ export const DIGESTION_WORDINGS = {
     feelings: 'windy, =wind',
   },
   heartburn: {
-    names: 'heartburn, heart burn, acid? reflux, indigestion, gerd, dyspepsia, acidity, acid burp',
+    names: 'heartburn, heart burn, acid? reflux, indigestion, gerd, dyspepsia, =acidity, acid burp',
     pairs: [
       { topic: 'chest, throat, oesophagus, esophagus, breastbone', detail: 'burn, acid, on fire' },
     ],
@@ -70,14 +70,18 @@ export const DIGESTION_WORDINGS = {
     lackOf: 'appetite, hungry, hunger',
     pairs: [
       { topic: 'appetite', detail: `${LOW}, ${BAD}, small, tiny` },
-      { topic: 'food, =eating', detail: 'unappealing, not appeal|interest, not sound good' },
+      {
+        topic: 'food, =eating',
+        detail:
+          'unappealing, not|no|zero appeal|interest, not sound|look good, turn stomach, last thing',
+      },
     ],
   },
 } satisfies SymptomWordings;
 
 const CRAVING = `crave, want, need, fancy, dying|desperate|gagging|longing|hankering|itching for,
   could|would kill|die for, could|would murder|demolish|devour|inhale|smash, in mood for, jonesing,
-  think|dream|dreaming about|of, all i can think about, ${CANNOT} get enough, obsessed with,
+  dream about|of, ${CANNOT} stop thinking about|of, ${KEEP}|only think about|of, all i can think about, ${CANNOT} get enough, obsessed with,
   want|need|dying|urge to eat, urge|hungry|screaming|begging for, give|get|bring me, gimme,
   would give|do anything for, calling name|me, would love, would sell soul for, ${FEEL} eating,
   must ${HAVE}, reaching for, fantasising|fantasizing about, could go for`;
@@ -91,7 +95,7 @@ export const CRAVING_WORDINGS = {
   craving_carbs: { pairs: cravingFor(CARBS) },
   craving_fried: { pairs: cravingFor(FRIED_FOOD) },
   very_hungry: {
-    names: `hungry, hungrier, hunger, starving, ravenous, famished, hangry, insatiable, munchies,
+    names: `hungry, hungrier, hunger, starving, =ravenous, famished, hangry, insatiable, munchies,
       bottomless pit?, could eat horse, ${CANNOT} stop eating|snacking, raid fridge|cupboard,
       eat|ate|eaten everything, want to eat everything, nothing fills|filling me, ${KEEP} eating,
       never|not ${GET}|${FEEL}|stay|${BE}? full, eating nonstop|constantly, eating non stop,

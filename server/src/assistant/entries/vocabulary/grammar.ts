@@ -1,7 +1,7 @@
 const PERSON = `sister|sis|brother|mum|mom|mother|mam|mummy|mommy|dad|father|parents|daughter|son|\
 kid|kids|child|children|baby|toddler|teen|teenager|niece|nephew|cousin|aunt|auntie|uncle|grandma|\
 gran|granny|nan|grandmother|grandad|grandpa|wife|husband|hubby|partner|boyfriend|girlfriend|fiance|\
-fiancee|ex|friend|friends|mate|roommate|flatmate|housemate|roomie|coworker|colleague|boss|manager|\
+fiancee|ex|friend|friends|mate|buddy|pal|roommate|flatmate|housemate|roomie|coworker|colleague|boss|manager|\
 neighbour|neighbor|classmate|teammate|teacher|coach|doctor|gp|nurse|patient|client|twin|family|dog|\
 puppy|cat|girl|girls|woman|women|guy|people|everyone|everybody|someone|somebody|eldest|youngest`;
 
@@ -57,19 +57,20 @@ const NEGATIONS = {
 /** Words that show a clause to be something other than a report of the user's own day. */
 const STANCES = {
   request: `${LOG_VERB}, logging, ${LOG_VERB} me? down, make note,
-    can|could|would|will you|i|we please? ${LOG_VERB}, want|need|like|forgot|meant to ${LOG_VERB},
+    can|could|would|will you|i|we please? ${LOG_VERB} me? down?,
+    want|need|like|forgot|meant to ${LOG_VERB} down?,
     would like|love to ${LOG_VERB}, can|could you please? make note, should ${LOG_VERB},
     forgot|meant|wanted|want to say|mention, forgot|meant|wanted|want to tell you,
     would you mind logging|adding, let us ${LOG_VERB}, want|need you to ${LOG_VERB}`,
   /** Opens a question wherever it stands. */
   question: `what, why, when|where|how|who ${ASKING_VERB}, how to|long|many|much|often|come,
-    should|shall|can|could|do|does|will|would|am|may i, is|does|could|would|will it|this|that be?,
+    should|shall|can|could|do|does|will|would|may i, is|does|could|would|will it|this|that be?,
     is it|this|that normal|common, is|are there, can|could|do|would|are you, any tips|advice|ideas|suggestions|remedies,
     tell|show|teach me, explain, define, describe, wonder, wondering, curious, question,
     want|need|like to know|ask|learn|understand, does? anyone|anybody`,
   /** Opens a question only as the first words of a clause. */
   opener: `is, are, does, can, should, would, will, how, which, who, where,
-    did|have|has|was|were|had i|you|we|it, has|have|was|were my, do`,
+    am|did|have|has|was|were|had i|you|we|it, has|have|was|were my, do`,
   supposing: `if, unless, in case, suppose, supposing, imagine, let us say, hypothetically,
     assuming, pretend, wish, hope, hoping, hopefully, praying, fingers crossed, thought,
     dreamt|dreamed that? i, worried|scared|afraid that|i|it, in the event`,
@@ -91,8 +92,8 @@ const STANCES = {
   /** Talk about a symptom, rather than of having it. */
   general: `i read, read that|about|somewhere|online, reading|learning|talking|talked about,
     learned|learnt, heard, apparently, supposedly, they say, article, podcast, documentary, essay,
-    video|book|project|presentation|lesson about|on, info, information, facts, meaning,
-    tips|advice|remedies|remedy|treatment|cure|ideas|recipes|foods|exercises for|on|to|about,
+    video|book|project|presentation|lesson about, info, information, facts, meaning,
+    tips, advice, remedies, remedy, treatment, treatments, ideas, recipe, recipes, that|to help,
     is|are|be normal|common, is|are|be sign|symptom|symptoms, can cause|help|make|be|mean, causes,
     helps, help with, is|are good|bad for, would be, difference between, best way|thing,
     ways to, asked|asking|told me? about, favourite, favorite, side effect|effects, vs, versus`,
@@ -119,7 +120,7 @@ const SMALL_WORDS = {
     even, ever, actually, honestly, literally, basically, definitely, officially, finally, already,
     yet, also, mostly, mainly, probably, maybe, suddenly, constantly, properly, proper, way, extra,
     weirdly, unusually, surprisingly, particularly, especially, at all, sign|signs of, please,
-    thanks, thank you, ok, okay, yeah, yes, yep, oh, hi, hey, hello, well, right, alright, ugh,
+    thanks, thank you, ok, okay, yeah, yes, yep, oh, hi, hey, hello, good morning|night, well, right, alright, ugh,
     omg, lol, lmao, haha, tbh, ngl, btw, fyi, wow, yay, phew, sadly, unfortunately, thankfully,
     thank god|goodness, at last, you know, so you know, as usual|always|expected, than usual|normal,
     for once, for change, for some|no reason, :, myself, anymore, up, out, off, single,
@@ -127,15 +128,15 @@ const SMALL_WORDS = {
     can|could|will|would|does|did|has|have not stop|stopped|quit|shake|shift|budge|believe,
     can|could not stand|handle|bear|help, can|could not deal|cope with?, can|could not get rid of,
     never been|felt so|this|more, no matter what, no wonder, not only|just, that is why,
-    which is why, nothing but, let me see|think, what else, what is it called, would say`,
+    which is why, nothing but|helps|works, need help with, let me see|think, what else, what is it called, would say`,
   woke: 'woke|woken up?',
-  ahead: 'am, is, are, going',
+  satOrSun: 'sat, sun',
   article: 'a, an, the, my',
   since: 'ever? since',
   until: 'to, until, through, through to',
   between: 'between',
   only: 'just, only',
-  again: 'again, still, too, same, as well, ditto',
+  again: 'again, still, too, same, as well, ditto, worse, so do|does|is|are|did',
 };
 
 /** Matched as written, since the form of these words matters. */

@@ -1,5 +1,5 @@
 import type { ContraceptionMethod, ExerciseType } from '@tidewren/core';
-import { GET, GO, HAVE, TAKE } from './common';
+import { GET, HAVE, TAKE } from './common';
 import { FOOD } from './food';
 import type { Wording } from './wording';
 
@@ -7,7 +7,7 @@ export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
   Walk: { names: 'dog|power? walk, stroll, hike, ramble, trek, took dog out' },
   Run: { names: 'run, ran, jog, sprint, treadmill, parkrun, 5|10 k, marathon' },
   Yoga: {
-    names: 'yoga flow?, pilates, vinyasa flow?, stretch, barre, tai chi, mobility, reformer',
+    names: 'yoga flow?, pilates, vinyasa flow?, stretch, barre, tai chi, =mobility, =reformer',
   },
   Strength: {
     names: `=weights, =lifted, =lifting, weightlifting, strength|weight|resistance training|session,
@@ -22,21 +22,21 @@ export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
   Dance: { names: 'dance, zumba, ballet, salsa, hip hop' },
   Sport: {
     names: `sport, football, soccer, footy, netball, basketball, volleyball, tennis, badminton, squash,
-      padel, pickleball, hockey, rugby, cricket, softball, baseball, lacrosse, golf, climb, bouldering,
+      padel, pickleball, hockey, rugby, cricket, softball, baseball, lacrosse, golf, climb, =bouldering,
       =boxing, kickboxing, karate, judo, taekwondo, jiu jitsu, martial arts, muay thai, gymnastics,
-      skate, ski, snowboard, surf, kayak, paddleboard, cheerleading, athletics, frisbee, trampoline,
+      skate, ski, snowboard, surf, kayak, paddleboard, cheerleading, =athletics, frisbee, trampoline,
       horse|horseback riding, track|cheer practice, cross country`,
   },
   Workout: {
     names: `workout, work out, exercise, gym, cardio, hiit, =circuits, circuit training, bootcamp,
       boot camp, aerobics, elliptical, cross trainer, stairmaster, =rowing, =rowed, rower, =training,
-      =trained, jump|skipping rope, fitness, pe, tabata`,
+      =trained, jump|skipping rope, =fitness, pe, tabata`,
   },
 };
 
 const PILL = `mini|combined|contraceptive? pill, birth control pill?, contraceptive, contraception, bcp,
   ocp, minipill, microgynon, rigevidon, yasmin, yaz, cerazette, cerelle, desogestrel`;
-const RENEWED = `change, new, fresh, replace, swap, switch, put, apply, insert, fitted, placed, stuck,
+const RENEWED = `change, new, fresh, replace, swap, switch, put, apply, insert, =fitted, =placed, stuck,
   ${GET}, ${HAVE}, log, add`;
 
 export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
@@ -59,7 +59,14 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
     pairs: [{ topic: 'contraceptive? =patch, birth control patch, evra, xulane', detail: RENEWED }],
   },
   Ring: {
-    pairs: [{ topic: 'vaginal|contraceptive|nuva? =ring, nuvaring, annovera', detail: RENEWED }],
+    pairs: [
+      {
+        topic: 'vaginal|contraceptive|nuva =ring, birth control ring, nuvaring, annovera',
+        detail: RENEWED,
+      },
+      { topic: '=ring', detail: 'change, replace, swap, insert, put in' },
+    ],
+    names: 'new|fresh =ring in',
   },
   Injection: {
     pairs: [
@@ -74,7 +81,7 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
     pairs: [
       {
         topic: 'iud, ius, coil, mirena, kyleena, paragard',
-        detail: 'fitted, insert, put in, placed, replace, new, change, =got',
+        detail: '=fitted, insert, put in, =placed, replace, new, change, =got',
       },
     ],
   },
@@ -82,7 +89,7 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
     pairs: [
       {
         topic: '=implant, nexplanon, implanon',
-        detail: 'fitted, insert, put in, placed, replace, new, change, =got',
+        detail: '=fitted, insert, put in, =placed, replace, new, change, =got',
       },
     ],
   },
@@ -116,11 +123,12 @@ export const TRAVEL_WORDING: Wording = {
     on trip|plane|holiday|vacation|vacay|road|ferry, =trip to, long haul|drive|journey, abroad, overseas,
     time zone, timezone, =landed in|at, red eye, layover, in transit, out town, away for work, airport,
     train|coach|ferry|eurostar|plane up|down|back? to|from|journey|ride, drove|=driving up|down|across,
-    drove|=driving for? # hours, # hours drive|train|bus|coach|journey`,
+    drove|=driving for? # hours, # hours drive|train|bus|coach|journey,
+    drove|=driving|went|got to #place, arrived|=am in #place, ${GET}|came? back|home from #place|holiday|vacation|trip`,
 };
 
 export const STRESS_WORDING: Wording = {
-  names: `stress, stressy, =overwhelmed, frazzled, under lot|much|loads|huge? pressure, swamped,
+  names: `stress, stressy, =overwhelmed, frazzled, under lot|much|loads|huge? pressure, so much pressure, =swamped,
     burnt|burned out, burnout, at wits|wit end, end tether|rope, stretched thin, overworked,
     tearing|pulling hair out, =pressured, drowning in work|deadlines|homework`,
 };

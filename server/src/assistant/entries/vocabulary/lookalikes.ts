@@ -1,13 +1,18 @@
 import { BE, COME, GET, GO } from './common';
-import { HURTS } from './pain';
+import { EXERCISE_WORDINGS } from './lifestyle';
+import { HURTS, PAINKILLER } from './pain';
 import type { Wording } from './wording';
+
+const EXERCISES = Object.values(EXERCISE_WORDINGS)
+  .map(({ names }) => names)
+  .join();
 
 /** Wording that holds a word of some entry and means none. Being longer or nearer, it wins. */
 export const LOOKALIKES: Wording = {
   names: `=tired|sick of, sick and tired of?, sick day|leave|note, off|in sick,
     happy birthday|anniversary|holidays|christmas|easter|hours|meal|to|with|for|ending,
     happy new year, happy monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend,
-    calm down, keep|stay calm, sad to|that|film|movie|song|news|story|book|ending, that is sad,
+    calm down, =sleep tight, keep|stay calm, sad to|that|film|movie|song|news|story|book|ending, that is sad,
     confident that|in, time|case sensitive, sensitive skin|teeth|topic|subject|data|information,
     sensitive to, light|sound|noise sensitivity, for crying out loud, cry|cried laughing,
     cry|cried with laughter, pain in the neck|ass|arse|butt|bum|backside, what a pain|headache,
@@ -23,10 +28,19 @@ export const LOOKALIKES: Wording = {
     time flew, flew|flying|flown by, travel mug|size|agent|insurance, stress ball|test|fracture,
     slept in bed|car|tent|hotel|room|spare, iron|vitamin|sleeping|allergy|magnesium pill|tablet,
     covid|blood|driving|maths|math|strep|flu|sti|std|ovulation|lh|opk|urine|smear|drug|eye test,
-    test =positive|negative for, light exercise|lunch|dinner|breakfast|meal, a cold,
-    bought|buy|buying|need|needs|get|find|pack|packed|no more? painkiller|ibuprofen|paracetamol|advil|tylenol,
-    =spotted a|an|the|my|him|her|them|it, the #th time|thing|1|half|week, love|hate|enjoy|miss =running|yoga|=swimming|=walking|=travelling|=traveling|=flying`,
+    test =positive|negative for,  a cold,
+    
+    =spotted a|an|the|my|him|her|them|it, the #th time|thing|1|half|week, love|hate|enjoy|miss =travelling|=traveling|=flying`,
   pairs: [
+    {
+      topic:
+        'buy, bought, need, want, out of, pack, find, stock up, pick up, allergic, order, price',
+      detail: PAINKILLER,
+    },
+    {
+      topic: `watch, love, hate, =enjoy, =miss, book, buy, bought, ticket, tv, shoes, =bag, kit, mat, clothes, membership, =leggings, pants, stolen`,
+      detail: EXERCISES,
+    },
     {
       topic: 'throat, tooth, teeth, ear, eye, foot, feet, toe, chest, heart, gums, thumb, hand',
       detail: HURTS,

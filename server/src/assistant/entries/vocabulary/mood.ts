@@ -3,13 +3,16 @@ import type { SymptomWordings } from './wording';
 
 const MOOD = 'mood, =spirits, =emotions, =feelings, headspace, emotionally';
 
+const ANY_MOOD = 'happy|fine|laugh|sad|miserable|cry|sob|angry|furious|rage|snap';
+const MOMENT = 'minutes|2th|sec|moment';
+
 export const MOOD_WORDINGS = {
   happy: {
     names: `happy, happier, happiest, =cheerful, cheery, joyful, joy, joyous, elated, ecstatic,
       overjoyed, upbeat, chipper, chirpy, euphoric, over moon, on cloud 9, on top world, smiley,
-      =smiling, all smiles, grinning, beaming, loving life, walking on air, chuffed, blissful,
+      =smiling, all smiles, grinning, =beaming, loving life, walking on air, chuffed, blissful,
       high spirits, good vibes, jolly, in good place`,
-    feelings: '=content, =contented, =positive, delighted, thrilled, bubbly, optimistic, stoked',
+    feelings: '=content, =contented, =positive, =delighted, thrilled, =bubbly, optimistic, stoked',
     pairs: [{ topic: MOOD, detail: `${GOOD}, =positive, sunny, bright, high` }],
   },
   calm: {
@@ -22,19 +25,19 @@ export const MOOD_WORDINGS = {
   confident: {
     names: `=confident, self assured, sure myself, =empowered, unstoppable, invincible, fearless,
       ${FEEL} good|great|amazing about|in myself|body, ${FEEL} good|great in own? skin,
-      ${FEEL} boss|queen|goddess, ${FEEL} million bucks|dollars, take on world, conquer world,
+      ${FEEL} boss|queen|goddess, ${FEEL} million bucks|dollars, ${FEEL} i can|could do anything, take on world, conquer world,
       believe in myself, badass, comfortable in own? skin, =feeling myself`,
-    feelings: 'bold, powerful, assertive, capable, fierce, sexy, =confidence',
+    feelings: 'bold, =powerful, assertive, capable, fierce, sexy, =confidence',
     pairs: [
       { topic: '=confidence, self esteem', detail: `${HIGH}, ${GOOD}, full, boost, brimming` },
     ],
   },
   sensitive: {
-    names: `=emotional, oversensitive, hypersensitive, sensitive, thin skinned, fragile, vulnerable,
+    names: `=emotional, oversensitive, hypersensitive, thin skinned, fragile, vulnerable,
       easily hurt|upset|offended, emotionally raw|fragile|sensitive|tender, in feels|feelings,
       take|took everything|things|it|stuff all? too? personally, hurt =feelings,
       take|took everything|things|it to heart, everything|thing is? getting|gets to me`,
-    feelings: 'touchy, raw, delicate',
+    feelings: 'sensitive, touchy, raw, delicate',
     pairs: [{ topic: '=feelings', detail: 'hurt, bruised' }],
   },
   tearful: {
@@ -43,10 +46,10 @@ export const MOOD_WORDINGS = {
       want|going|about|need|ready to cry|sob, want|going|about to burst into tears`,
   },
   sad: {
-    names: `sad, sadder, unhappy, depressed, miserable, gloomy, glum, heartbroken, melancholy,
+    names: `sad, sadder, unhappy, =depressed, =depression, =miserable, gloomy, glum, heartbroken, melancholy,
       down in dumps, bummed out?, the =blues, downhearted, despondent, dejected, mopey, moping,
       heavy heart, in funk, sorrow, low spirits, hopeless, dark|black cloud`,
-    feelings: 'down, low, blue, upset, gutted, empty, lonely, flat, deflated',
+    feelings: 'down, low, blue, upset, =gutted, empty, lonely, flat, =deflated',
     pairs: [{ topic: MOOD, detail: `${LOW}, dark, bleak` }],
   },
   anxious: {
@@ -70,22 +73,24 @@ export const MOOD_WORDINGS = {
       winding me up, driving me mad|crazy|nuts|insane, driving me up wall, doing head in,
       rubbing me up? wrong, wrong side bed, setting|sets me off`,
     feelings: '=frustrated, short, salty',
-    lackOf: 'patience, tolerance',
+    lackOf: 'patience, =tolerance',
     pairs: [
       { topic: MOOD, detail: `${BAD}, foul, stinking, vile` },
       { topic: 'patience, fuse, temper', detail: `${LOW}, thin, short` },
     ],
   },
   angry: {
-    names: `angry, angrier, anger, furious, fury, livid, fuming, =rage, ragey, rageful, enraged,
+    names: `angry, angrier, anger, furious, fury, livid, =fuming, =rage, ragey, rageful, enraged,
       seething, irate, pissed off?, pissing me off, see|saw red, lost|lose temper, =infuriated,
       blood is|was? boiling, want to scream|punch|smash|hit, could scream|punch, mad at|with,
-      blew up at, blew top, flew off handle, outraged, flew into rage`,
+      blew up at, blew top, flew off handle, =outraged, flew into rage`,
     feelings: 'mad, =cross, =raging',
   },
   mood_swings: {
     names: `mood swing, moody, emotional rollercoaster|whiplash, emotional roller coaster,
-      highs and lows, =ups and =downs, 1 minutes, jekyll and hyde, temperamental`,
+      highs and lows, =ups and =downs, jekyll and hyde, temperamental,
+      ${ANY_MOOD} 1 ${MOMENT}, 1 ${MOMENT} i? am|was? ${ANY_MOOD}, ${ANY_MOOD} the next ${MOMENT}?,
+      next ${MOMENT}? i am|was ${ANY_MOOD}, from ${ANY_MOOD} to ${ANY_MOOD}`,
     feelings: 'up and down',
     pairs: [
       {
@@ -98,14 +103,14 @@ export const MOOD_WORDINGS = {
   },
 } satisfies SymptomWordings;
 
-const MIND = 'brain, mind, head, =thinking, =thoughts, memory, mentally';
+const MIND = 'brain, mind, head, =thinking, =thoughts, memory, =mentally';
 const FOCUS = '=focus, =concentration, attention span?';
 
 export const ENERGY_WORDINGS = {
   energetic: {
     names: `energetic, =energized, =energised, full beans|life, bouncing off walls, raring to go,
       peppy, invigorated, sprightly, spring in step, could run marathon, firing on all cylinders`,
-    feelings: '=lively, perky, hyper, pumped, buzzing, bouncy, zippy',
+    feelings: '=lively, perky, hyper, =pumped, buzzing, bouncy, zippy',
     pairs: [
       {
         topic: 'energy level?, stamina',
@@ -136,7 +141,7 @@ export const ENERGY_WORDINGS = {
     pairs: [{ topic: 'energy level?, stamina', detail: `${LOW}, ${BAD}, empty, sapped, zapped` }],
   },
   brain_fog: {
-    names: `brain fog, foggy, in fog|daze|haze, mental fog, forgetful, scatterbrained, scatty, spacey,
+    names: `brain fog, foggy, in fog|daze|haze, mental fog, =forgetful, scatterbrained, scatty, spacey,
       space|zone out, fuzzy|woolly|muddle headed, ${KEEP} forgetting, forgetting everything|things,
       lose|lost train thought, brain dead, unfocused, muddled, ditzy`,
     feelings: 'fuzzy, hazy, =scattered, =distracted, out of it, dazed, fog',
@@ -153,7 +158,7 @@ export const ENERGY_WORDINGS = {
     ],
   },
   unmotivated: {
-    names: `unmotivated, demotivated, lazy, apathetic, apathy, procrastinate, cba, uninspired,
+    names: `unmotivated, demotivated, lazy, apathetic, apathy, procrastinate, cba, =uninspired,
       ${CANNOT} be bothered|arsed|asked|fucked, ${CANNOT} get going|started,
       ${CANNOT} make|bring|get|force|motivate myself, ${CANNOT} face doing? anything,
       not want to do anything|thing, not ${FEEL} doing anything|much|thing,

@@ -8,11 +8,11 @@ const PAIN = 'pain, ache, achy, hurt, sore';
 const AGONY = 'killing me?, =kills, agony, murder, murdering me';
 
 export const HURTS = `${PAIN}, ${AGONY}, tender, throb, twinge, stab, stabby, pang, discomfort, ouch,
-  ow, playing|acting up, giving me grief|trouble|hell, screaming, niggle, on fire`;
+  =ow, playing|acting up, giving me grief|trouble|hell, screaming, niggle, on fire`;
 
 const HEADACHE = 'headache, headachy, headachey';
 const MIGRAINE = 'migraine headache|attack?';
-const CRAMPS = `cramp, crampy, period|menstrual|pms pain|ache|cramp, cramp|crampy pain, dysmenorrhea,
+const CRAMPS = `=cramp, =cramps, =cramping, crampy, period|menstrual|pms pain|ache|cramp, cramp|crampy pain, dysmenorrhea,
   dysmenorrhoea, stomachache, tummyache, bellyache`;
 const BACKACHE = 'backache, lumbago, sciatica';
 
@@ -20,7 +20,7 @@ export const BELLY = 'stomach, tummy, belly, abdomen, abdominal, tum, gut, insid
 
 export const BREASTS = 'breast, boob, boobies, tits, titties, nipple, nips, bust, the =girls';
 
-const PAINKILLER = `painkiller, pain killer|relief|reliever|meds|medication|medicine|pill|tablet,
+export const PAINKILLER = `painkiller, pain killer|relief|reliever|meds|medication|medicine|pill|tablet,
   ibuprofen, ibu, advil, motrin, nurofen, brufen, paracetamol, acetaminophen, tylenol, panadol,
   naproxen, aleve, naprogesic, midol, pamprin, feminax, aspirin, excedrin, anadin, codeine, codamol,
   cocodamol, solpadeine, mefenamic, ponstan, diclofenac, voltaren, voltarol, buscopan, nsaid,
@@ -29,7 +29,7 @@ const PAINKILLER = `painkiller, pain killer|relief|reliever|meds|medication|medi
 export const PAIN_WORDINGS = {
   cramps: {
     names: CRAMPS,
-    feelings: '=camps, =craps',
+    feelings: '=cramped, =camps, =craps',
     pairs: [
       { topic: BELLY, detail: `${HURTS}, cramp, spasm` },
       {
@@ -83,6 +83,7 @@ export const PAIN_WORDINGS = {
         detail: `${HURTS}, cramp, pinch, stitch, pop`,
         isOutcome: true,
       },
+      { topic: 'ovary', detail: 'ovulation', isOutcome: true },
     ],
   },
   joint_pain: {
@@ -113,13 +114,13 @@ export const PAIN_WORDINGS = {
         topic: `${PAIN}, ${HEADACHE}, ${MIGRAINE}, ${CRAMPS}, ${BACKACHE}`,
         detail: `${BAD}, =severe, =severely, unbearable, excruciating, agonising, agonizing, intense,
           brutal, killer, crippling, debilitating, =extreme, insane, vicious, savage, nasty, unreal,
-          evil, hell, hellish, blinding, violent, intolerable, torture, wicked, monster, raging,
+          evil, hell, hellish, blinding, violent, intolerable, torture, wicked, monster, =raging,
           8/10, 9/10, 10/10, 8|9|10 out 10, through roof, off charts, next level, dying,
           ${CANNOT} move|walk, can|could barely|hardly move|walk|stand`,
       },
     ],
   },
   pain_relief: {
-    names: `${PAINKILLER}, ${TAKE}|${HAVE} something|meds|medicine|medication|tablets for`,
+    names: `${PAINKILLER}, ${TAKE}|${HAVE} something|meds|medicine|medication|tablet|=pills for, ${TAKE} a pill for`,
   },
 } satisfies SymptomWordings;

@@ -53,6 +53,7 @@ export const FLOW_WORDINGS: Record<Flow, Wording> = {
     ],
   },
   light: {
+    feelings: 'light|lighter day',
     names: 'barely|hardly bleeding, only need panty? liner',
     pairs:
       flowThatIs(`light, lighter, lightly, lightest, lightened, slight, scant, minimal, trickle,
@@ -66,7 +67,7 @@ export const FLOW_WORDINGS: Record<Flow, Wording> = {
   heavy: {
     names: `soak|bleed|bled|leak|flood through super|#? pad|tampon|cup|jeans|pants|trousers|underwear,
       bleed|bled|leak through, ${GO}|${GET} through pads|tampons`,
-    feelings: '=flooding',
+    feelings: '=flooding, heavy|heavier|heaviest day',
     pairs:
       flowThatIs(`heavy, heavier, heaviest, heavily, gush, flood, pour, a lot, loads, lots, tons,
       so much, like crazy|mad, waterfall, niagara, crime|murder scene, bloodbath, buckets, profusely`),

@@ -7,7 +7,7 @@ const shortForms = (table: string) =>
     return forms.split('|').map((form): [string, string[]] => [form, words.split(/\s+/)]);
   });
 
-const PAUSES = ['..', '...', '…', '-', '–', '—', '(', ')'];
+const PAUSES = ['..', '...', '…', '-', '–', '—', '(', ')', 'comma'];
 
 /** Contractions are listed without their apostrophe, unless they then spell another word. */
 export const RESPELLINGS = new Map([
@@ -33,7 +33,8 @@ export const RESPELLINGS = new Map([
     min|mins|minute: minutes, h|hr|hrs|hour: hours, fourty: forty, alot: a lot, lil: little,
     bf: boyfriend, gf: girlfriend, bff|bestie: friend, choc|choccy|choco: chocolate,
     brekkie|brekky|bfast: breakfast, preg|preggo|preggers: pregnancy, temp: temperature,
-    teh: the, mi|ma: my, soar: sore, pane: pain, crams: cramps, boated: bloated,
+    teh: the, bak|bck: back, hed: head, lite: light, sda: sad, nto: not, gto: got,
+    hedake|headake: headache, mi|ma: my, soar: sore, pane: pain, crams: cramps, boated: bloated,
     boating: bloating, achey: achy, ake: ache, akes: aches`),
 ]);
 

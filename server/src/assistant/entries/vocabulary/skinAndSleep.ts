@@ -36,22 +36,24 @@ export const SKIN_WORDINGS = {
       { topic: 'skin', detail: 'tight, rough' },
     ],
   },
-  itchy_skin: { names: 'itch, itchy, =scratching, hives' },
+  itchy_skin: { names: 'itch, itchy, =scratching, =hives' },
   hair_loss: {
     names: 'alopecia, hairfall, bald patch|spot?, =shedding, moulting, molting',
     pairs: [
       {
         topic: 'hair, hairline, ponytail, hairbrush',
         detail: `loss, lose, lost, fall|fell|fallen out?, ${COME} out, shed, thin, thinner, clump,
-          handful, drain, plughole, receding, chunk, everywhere`,
+          =handful|=handfuls, drain, plughole, brush, pillow, comb, receding, chunk, everywhere`,
       },
     ],
   },
 } satisfies SymptomWordings;
 
 const SLEEP = 'sleep, slept, night sleep|rest, kip, shut eye';
+const FALL_ASLEEP = `fall|fell|fallen asleep, ${GET}|${GO} off? to sleep, drift|drop|nod|doze off`;
 const WAKE = 'wake|woke|woken';
-const SWEAT = 'sweat, sweaty, drenched, soaked, soaking, dripping, clammy';
+const LATE = 'noon|midday|lunchtime|lunch|afternoon|11|12|1|2';
+const SWEAT = 'sweat, sweated, sweaty, drenched, soaked, soaking, dripping, clammy';
 
 export const SLEEP_WORDINGS = {
   slept_well: {
@@ -70,10 +72,12 @@ export const SLEEP_WORDINGS = {
   insomnia: {
     names: `insomnia, sleepless, lay|lie|lying|laid there? awake, lay|lying|laid in bed awake,
       wide awake, awake until|all|half|for|most, still awake, staring|stared at ceiling,
-      counting sheep, took me? #|an? hours|ages|forever to fall|get|drift|drop|nod asleep|to|off,
+      counting sheep, 
       not sleep wink, sleep would not come, up all|half night, ${KEEP} me awake|up`,
-    lackOf: `${SLEEP}, fall|fell|fallen asleep, ${GET}|${GO} off? to sleep, drift|drop|nod|doze off,
-      able to sleep, switch off`,
+    lackOf: `${SLEEP}, ${FALL_ASLEEP}, able to sleep, switch off`,
+    pairs: [
+      { topic: FALL_ASLEEP, detail: '=took|=taking me? #|an? hours|ages|forever|until|long|=over' },
+    ],
   },
   restless_sleep: {
     names: `toss and turn, =tossing, ${KEEP} on? waking me? up?, ${CANNOT} stay asleep,
@@ -89,18 +93,19 @@ export const SLEEP_WORDINGS = {
         topic: `${WAKE} me? up?, awake, was|been up`,
         detail: `#|few|several|many|multiple|million|dozen|couple|bunch|loads|lots times, twice,
           every #|few|couple|half? hours, repeatedly, constantly, on and off, over and over,
-          again and again, all night, throughout night, a lot`,
+          again and again, at # am? and at? #, all night, throughout night, a lot`,
       },
     ],
   },
   overslept: {
     names: `overslept, oversleep, =slept|=sleeping in, lie in, slept through|past alarm,
-      slept day|morning away, hypersomnia`,
+      slept day|morning away, not ${GET}|wake up until ${LATE}, not ${GET} out bed until ${LATE},
+      hypersomnia`,
     pairs: [
       {
         topic: SLEEP,
         detail: `10|11|12|13|14|15|16 hours, a lot, loads, too much|long, so much|long, all day|morning,
-          until|past noon|midday|lunchtime|lunch|11|12|1|2, half|most day, late, forever, ages, longer`,
+          until|past ${LATE}, half|most day, late, forever, ages, longer`,
       },
     ],
   },

@@ -24,8 +24,8 @@ export const DAY_PHRASES = {
   dayBefore: 'the day|night before, the previous day',
   dayAfter: 'the? next|following day|morning, the day after',
   ago: `${ROUGHLY} #|a|couple|few of? day|days|night|nights|week|weeks ago|back today?`,
-  // "sat" and "sun" are ordinary words too.
-  weekday: `last|past|this? ${WEEKDAY} ${PART_OF_DAY}?, on|last sat|sun, sat|sun ${PART_OF_DAY},
+
+  weekday: `last|past|this? ${WEEKDAY} ${PART_OF_DAY}?, on|last? sat|sun ${PART_OF_DAY}?,
     this past ${WEEKDAY}, ${WEEKDAY} just? gone`,
   date: `${WEEKDAY}? ${MONTH} #|#th, ${WEEKDAY}? #|#th ${MONTH}, #date,
     ${WEEKDAY} last week, last week on? ${WEEKDAY}`,
