@@ -1,4 +1,4 @@
-import { has, is, isContent, textsOf, type Role, type Term } from './terms';
+import { has, is, isContent, isUnknown, textsOf, type Role, type Term } from './terms';
 import { PAST_VERBS, PRESENT_VERBS } from './vocabulary/grammar';
 
 /** From the strongest break to the weakest. */
@@ -43,7 +43,9 @@ function opensClause(term: Term, previous: Term | undefined, next: Term | undefi
     return true;
   }
   const isSubject = term.words[0]?.text === 'i' || is(term, 'self');
-  const isOtherSubject = is(term, 'person') && is(next, 'verb', 'feel');
+  const isOtherSubject =
+    (is(term, 'person') && is(next, 'verb', 'feel')) ||
+    (is(term, 'theirs') && isContent(next) && !isUnknown(next));
   return (
     (isSubject || isOtherSubject) &&
     !is(previous, 'subordinator', 'setting', 'opener', 'habit', 'general', ...OPENING_CUES)

@@ -36,7 +36,8 @@ function belongsToCause(clause: Clause, mention: Mention, when: When): boolean {
 const belongsToEvent = ({ terms }: Clause, { meaning }: Mention, when: When) =>
   is(when.term, 'future') &&
   ['symptom', 'stress'].includes(meaning.kind) &&
-  terms.some(term => isUnknown(term) || is(term, 'negation'));
+  (has(terms, 'negation') ||
+    terms.some(term => isUnknown(term) && term.index === when.term.index - 1));
 
 /** Days either lead ("Monday cramps Tuesday tired") or trail ("cramps Monday tired Tuesday"). */
 function ownWhen({ clause, mentions, whens }: Passage, mention: Mention): When | undefined {

@@ -22,6 +22,7 @@ const MINUTES: Record<keyof typeof DURATION_PHRASES, (numbers: number[]) => numb
   hours: ([hours = 1]) => hours * 60,
   hoursAndMinutes: numbers => (numbers.at(-2) ?? 1) * 60 + (numbers.at(-1) ?? 0),
   hoursAndAHalf: ([hours = 1]) => hours * 60 + 30,
+  hoursAndAQuarter: ([hours = 1]) => hours * 60 + 15,
   halfHour: () => 30,
   quarterHours: ([quarters = 1]) => quarters * 15,
   coupleOfHours: () => 120,
@@ -44,7 +45,7 @@ function pieceAround(terms: Term[], term: Term): Term[] {
 
 /** The 40 of "walked 20 minutes on Monday and 40 today". */
 function isMoreMinutes(terms: Term[], term: Term): boolean {
-  if (!isUnknown(term) || !term.words[0]?.keys.includes('#')) {
+  if (term.words.length > 1 || !term.words[0]?.keys.includes('#')) {
     return false;
   }
   const piece = pieceAround(terms, term);
@@ -59,7 +60,8 @@ function isMoreMinutes(terms: Term[], term: Term): boolean {
 /** The activity that lasted this long, if the duration is not that of a headache or a nap. */
 function activityOf(terms: Term[], duration: Term, activities: Mention[]): Mention | undefined {
   const piece = pieceAround(terms, duration);
-  const standsAlone = piece.every(term => term === duration || !isContent(term) || isUnknown(term));
+  const standsAlone =
+    !piece.some(term => isContent(term) && term.index < duration.index) && !piece.some(isSymptom);
   const apart = ({ anchor }: Mention) => Math.abs(anchor.index - duration.index);
   return activities
     .filter(activity => apart(activity) <= REACH)

@@ -1,7 +1,7 @@
 import { JOINTS, type Clause } from './clauses';
 import { isDenied, isLacking } from './negation';
 import { findLinks } from './pairs';
-import { is, isContent, isName, type Sense, type Term } from './terms';
+import { is, isContent, isUnknown, type Sense, type Term } from './terms';
 import { SYMPTOM_WORDINGS } from './vocabulary';
 import type { Meaning } from './vocabulary/wording';
 
@@ -10,7 +10,7 @@ export interface Mention {
   meaning: Meaning;
   /** The term that decides its clause and its day. */
   anchor: Term;
-  /** All the terms that say it. */
+  /** The terms that say it. An outcome is not among them: "had sex and *he* wore a condom". */
   terms: Term[];
   clause: Clause;
   /** Said not to be there, or to be over. */
@@ -24,8 +24,10 @@ export const byPlace = (a: { anchor: Term }, b: { anchor: Term }): number =>
 
 /** True of "low" in "feeling a bit low today", and not in "low battery" or "my battery is low". */
 function isFelt(terms: Term[], term: Term): boolean {
+  // "feeling oddly flat"
+  const hasAdverb = isUnknown(terms[term.index - 1]) && is(terms[term.index - 2], 'feel');
   const lead = terms
-    .slice(0, term.index)
+    .slice(0, hasAdverb ? term.index - 1 : term.index)
     .findLast(
       other =>
         is(other, 'feel', 'article') ||
@@ -37,7 +39,8 @@ function isFelt(terms: Term[], term: Term): boolean {
   return (
     !isVerb &&
     (!lead || is(lead, 'feel', 'self', 'me', 'or', 'request', 'habit', ...JOINTS)) &&
-    (!next || isName(next) || !(isContent(next) || is(next, 'article')))
+    !isContent(next) &&
+    !is(next, 'article')
   );
 }
 
@@ -74,7 +77,7 @@ export function findMentions(terms: Term[], clauses: Clause[]): Mention[] {
   const linked = links.map(({ topic, detail, sense: { meaning, pair } }) => ({
     meaning,
     anchor: pair?.isOutcome ? topic : detail,
-    terms: [topic, detail],
+    terms: pair?.isOutcome ? [topic] : [topic, detail],
     isDenied: isDenied(terms, [topic, detail], meaning),
   }));
 

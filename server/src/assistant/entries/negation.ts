@@ -35,9 +35,15 @@ function isReachedBy(cues: Role[], terms: Term[], term: Term): boolean {
   return !has(gap, 'day') && (!word || (more.length === 0 && Boolean(isAdjective)));
 }
 
+/** "nausea yes, vomiting no" */
+function isBareNo(terms: Term[], term: Term): boolean {
+  const next = terms[term.index + 1];
+  return is(term, 'negation') && (!next || is(next, ...JOINTS));
+}
+
 /** "the headache is gone", "cramps and nausea have stopped", but not "it hasn't gone". */
 function isGone(terms: Term[], term: Term): boolean {
-  const cue = after(terms, term).find(other => is(other, 'gone'));
+  const cue = after(terms, term).find(other => is(other, 'gone') || isBareNo(terms, other));
   if (!cue) {
     return false;
   }

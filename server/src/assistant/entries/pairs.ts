@@ -52,8 +52,9 @@ function isPlausible(terms: Term[], { topic, detail, sense }: Link): boolean {
   return (
     !describesNext &&
     !lead.some(isStray) &&
+    (!has(gap, 'stop') || !is(terms[detail.index + 1], 'preposition')) &&
     !strays.some(isName) &&
-    (!isName(detail) || has(lead, 'pronoun'))
+    (has(lead, 'pronoun') || !(isName(detail) || has(lead, 'feel')))
   );
 }
 
@@ -86,7 +87,13 @@ function sharedByList(terms: Term[], link: Link, taken: Set<Term>): Link[] {
     is(term, 'and', 'or', 'comma', 'filler', 'again') || others.some(({ topic }) => topic === term);
   return others.filter(({ topic }) => {
     const gap = termsBetween(terms, topic, link.topic);
-    return has(gap, 'and', 'or', 'comma') && gap.every(isListed);
+    // In "swollen ankles and my head hurts", the ankles have words of their own.
+    const farSide =
+      topic.index < link.topic.index
+        ? terms.slice(0, topic.index).findLast(term => !is(term, 'article'))
+        : terms[topic.index + 1];
+    const hasOwnWords = isContent(farSide) || is(farSide, 'verb', 'feel', 'preposition');
+    return has(gap, 'and', 'or', 'comma') && gap.every(isListed) && !hasOwnWords;
   });
 }
 

@@ -1,5 +1,6 @@
 import { headOf, JOINTS, startsSentence, tenseOf, type Clause } from './clauses';
 import { has, is, isContent, isName, textsOf, type Term } from './terms';
+import { ROUTINE_VERBS } from './vocabulary/grammar';
 
 /** How a clause is meant. Only a report of the user's own day holds entries. */
 type Stance = 'report' | 'question' | 'hypothetical' | 'plan' | 'generality' | 'otherPerson';
@@ -52,8 +53,11 @@ function isAboutAnother(clause: Clause): boolean {
 }
 
 /** "I get cramps every month", but not "cramps every day since Monday". */
-const isHabit = ({ terms }: Clause) =>
-  has(terms, 'habit') && !has(terms, 'today', 'yesterday', 'lastNight', 'lastDays', 'since');
+function isHabit({ terms }: Clause): boolean {
+  const [subject, verb = ''] = textsOf(terms);
+  const isRoutine = has(terms, 'habit') || (subject === 'i' && ROUTINE_VERBS.has(verb));
+  return isRoutine && !has(terms, 'today', 'yesterday', 'lastNight', 'lastDays', 'since');
+}
 
 /** "yoga for back pain", typed as if into a search box. */
 function isSearch(clause: Clause): boolean {
@@ -63,7 +67,10 @@ function isSearch(clause: Clause): boolean {
     ({ meaning, part }) => meaning.kind === 'symptom' && part !== 'detail',
   );
   return (
-    Boolean(isForSymptom) && !tellsOfADay(clause) && !tenseOf(clause) && !has(terms, 'duration')
+    Boolean(isForSymptom) &&
+    !tellsOfADay(clause) &&
+    !tenseOf(clause) &&
+    !has(terms, 'duration', 'comma')
   );
 }
 

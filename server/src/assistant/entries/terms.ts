@@ -36,6 +36,11 @@ const MARKS = new Map<string | undefined, Role[]>([
   ['?', ['stop', 'asks']],
 ]);
 
+/** A mark, or an adverb such as "oddly". */
+function rolesOfUnlisted([word]: Word[]): Role[] {
+  return MARKS.get(word?.text) ?? (word?.text.endsWith('ly') ? ['filler'] : []);
+}
+
 function createPhraseBook(): PhraseBook<Role | Sense> {
   const book = new PhraseBook<Role | Sense>(PADDING);
   for (const { meaning, wording } of VOCABULARY) {
@@ -64,22 +69,13 @@ const spell = createSpeller([
   ...RESPELLINGS.keys(),
 ]);
 
-export function toTerms(message: string): Term[] {
-  const words = toWords(message, spell);
-  const terms: Term[] = [];
-  let start = 0;
-  while (start < words.length) {
-    const { length, tags } = phraseBook.longestAt(words, start);
-    terms.push({
-      index: terms.length,
-      words: words.slice(start, start + length),
-      roles: MARKS.get(words[start]?.text) ?? tags.filter(tag => typeof tag === 'string'),
-      senses: tags.filter(tag => typeof tag !== 'string'),
-    });
-    start += length;
-  }
-  return terms;
-}
+export const toTerms = (message: string): Term[] =>
+  phraseBook.split(toWords(message, spell)).map(({ words, tags }, index) => ({
+    index,
+    words,
+    roles: tags.length > 0 ? tags.filter(tag => typeof tag === 'string') : rolesOfUnlisted(words),
+    senses: tags.filter(tag => typeof tag !== 'string'),
+  }));
 
 /** Whether the term has one of the roles. */
 export const is = (term: Term | undefined, ...roles: Role[]): boolean =>

@@ -33,7 +33,8 @@ const isFeverish = (degrees: number) =>
 
 /** The placeholders that stand for this word in a phrase. */
 export function placeholdersOf(word: string): string[] {
-  if (Number.isNaN(numberIn(word))) {
+  // "8/10" is a score, not a date.
+  if (Number.isNaN(numberIn(word)) || word.endsWith('/10')) {
     return [];
   }
   if (Number.isNaN(Number(word))) {

@@ -55,8 +55,30 @@ export class PhraseBook<Tag> {
     }
   }
 
-  /** The longest phrase that begins at `start`. An unknown word is a match with no tags. */
-  longestAt(words: Word[], start: number): Match<Tag> {
+  /** Cuts the words into phrases. An unknown word is a phrase with no tags. */
+  split(words: Word[]): { words: Word[]; tags: Tag[] }[] {
+    const phrases = [];
+    let start = 0;
+    while (start < words.length) {
+      const { length, tags } = this.bestAt(words, start);
+      phrases.push({ words: words.slice(start, start + length), tags });
+      start += length;
+    }
+    return phrases;
+  }
+
+  /** A phrase gives way to a longer one that begins inside it: "no interest", "interest in sex". */
+  private bestAt(words: Word[], start: number): Match<Tag> {
+    const match = this.longestAt(words, start);
+    for (let inside = start + 1; inside < start + match.length; inside++) {
+      if (this.longestAt(words, inside).length > match.length) {
+        return this.longestAt(words.slice(start, inside), 0);
+      }
+    }
+    return match;
+  }
+
+  private longestAt(words: Word[], start: number): Match<Tag> {
     let longest: Match<Tag> = { length: 1, tags: [] };
 
     const follow = (branch: Branch<Tag>, index: number, padded: number) => {

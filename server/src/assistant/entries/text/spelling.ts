@@ -69,7 +69,7 @@ export function createSpeller(vocabulary: string[]): (word: string) => string[] 
       ? undefined
       : [...typo]
           .map((_, index) => [typo.slice(0, index), typo.slice(index)])
-          .find(parts => parts.every(part => part.length > 1 && known.has(part)));
+          .find(parts => parts.every(part => part.length > 2 && known.has(part)));
 
   return word => {
     const spelled = isWord(word) ? word : unstretched(word);

@@ -1,7 +1,7 @@
 import { CANNOT, FEEL, GO, HAVE, HIGH, KEEP, LOW, OFTEN } from './common';
 import type { SymptomWordings } from './wording';
 
-const DISCHARGE = 'discharge, cervical? mucus|mucous|fluid, cm, =secretions';
+const DISCHARGE = `discharge, cervical? mucus|mucous|fluid, cm, =secretions, stuff|fluid in|on underwear|knickers|pants|panties, stuff|fluid when i wipe`;
 const VULVA = `vagina, vaginal, vaginally, vulva, vulval, vulvar, labia, down there|below, downstairs,
   =privates, private|lady|girl parts|bits|area, =bits, crotch, genital, vag, fanny, hoo ha, coochie,
   nether regions, intimate area?, between legs, vajayjay`;
@@ -52,7 +52,10 @@ export const BODY_WORDINGS = {
       going|about to faint, going|about to pass out, see|saw stars, unsteady, swimmy`,
     feelings: 'giddy, wobbly, =faint',
     pairs: [
-      { topic: 'room, =head, world, everything, floor', detail: 'spin, spun, swim, tilt, sway' },
+      {
+        topic: 'room, =head, world, everything, floor',
+        detail: 'spin, spun, swim, tilt, sway, whirl, swirl, reel, =turning, going round|around',
+      },
     ],
   },
   hot_flashes: {
@@ -92,7 +95,7 @@ export const BODY_WORDINGS = {
     pairs: [
       {
         topic: `pee, =peed, wee, =weed, urinate, bladder, need|${HAVE} to pee|wee|urinate,
-          need toilet|loo|bathroom, run|trip|${GO}|been to toilet|loo|bathroom|restroom,
+          need toilet|loo|bathroom, for|need|${HAVE} a pee|wee, piss, tinkle, run|trip|${GO}|been to toilet|loo|bathroom|restroom,
           toilet|loo|bathroom trip|break, need|${HAVE} to go|use to? toilet|loo|bathroom`,
         detail: OFTEN,
       },

@@ -15,7 +15,7 @@ export const GOOD = `good, great, amazing, =wonderful, fantastic, brilliant, exc
 
 export const BAD = `bad, badly, awful, terrible, horrible, horrid, =dreadful, horrendous, horrific,
   worst, rough, rubbish, crap, crappy, shit, shitty, lousy, poor, poorly, atrocious, trash,
-  garbage, shocking, sucked, rotten, not good|great`;
+  garbage, shocking, =sucked, rotten, not good|great`;
 
 export const HIGH = `high, higher, sky high, through roof, off charts|scale, increased, raised,
   elevated, huge, massive, enormous, crazy, insane, wild, =raging, strong, soaring, spiked, surge,
@@ -26,6 +26,6 @@ export const LOW = `low, lower, zero, 0, nil, non existent, nonexistent, down, d
   decreased, missing, mia, lacking, in gutter|toilet|bin, left building|chat, shot, out window`;
 
 export const OFTEN = `a lot, lots, loads, tons, constant, constantly, nonstop, non stop, all the time,
-  all day|night|morning|afternoon, so|too much, more, more|so|very|really often, frequent,
-  frequently, every #|few|half|couple? minutes|hours|seconds, #|many|million|hundred|dozen times,
+  all day|night|morning|afternoon, so|too much, more, more|so|very|really often, frequent, frequently, forever, endless, always, heaps, like racehorse|crazy|mad, again and again,
+  every #|few|half|couple? minutes|hours|seconds, #|many|million|hundred|dozen times,
   ${KEEP}, ${CANNOT} stop`;

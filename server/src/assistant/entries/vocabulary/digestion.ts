@@ -3,7 +3,7 @@ import { CARBS, CHOCOLATE, FRIED_FOOD, SALTY_FOOD, SWEETS } from './food';
 import { BELLY } from './pain';
 import type { SymptomWordings } from './wording';
 
-const STOOL = 'stool, poo, poop, bowel movement?, bm, number 2';
+const STOOL = 'stool, =motions, poo, poop, bowel movement?, bm, number 2';
 const VOMIT = 'vomit|puke|barf|hurl|spew|vom|chunder';
 
 export const DIGESTION_WORDINGS = {
@@ -14,7 +14,7 @@ export const DIGESTION_WORDINGS = {
       {
         topic: `${BELLY}, lower belly|stomach|tummy|abdomen, middle`,
         detail: `swollen, swell, puffy, puffed up?, balloon, huge, massive, enormous, inflated, blown up,
-          tight, drum, stick out, beach ball, hard, round, twice size, bulging, watermelon`,
+          tight, drum, stick out, beach ball, hard, round, twice size, bulging, watermelon, full air, about to pop|burst`,
       },
       {
         topic: 'jeans, trousers, pants, waistband, skirt, =leggings',
@@ -34,17 +34,19 @@ export const DIGESTION_WORDINGS = {
   },
   vomiting: {
     names: `${VOMIT}, throw|threw|thrown|chuck|brought|sicked up, =was|=been|=being|=got sick, upchuck,
-      ${CANNOT} keep anything|food|it|water|breakfast|lunch|dinner down, came back up, through up,
+      ${CANNOT} keep anything|food|it|water|breakfast|lunch|dinner down, came straight|right? back up, through up,
       lost breakfast|lunch|dinner, threw|brought breakfast|lunch|dinner|it|everything back? up`,
   },
   constipation: {
     names: `constipated, =backed|blocked|bunged|clogged|plugged|=stopped up, rabbit droppings,
-      nothing is? moving, ${CANNOT} go to? toilet|loo|bathroom`,
+      nothing is? moving, not =gone|=been in|for #? days, strain on toilet|loo,
+      ${CANNOT} go to? toilet|loo|bathroom`,
     lackOf: `${STOOL}, able to poo|poop|go, ${GO}|been to toilet|loo|bathroom`,
     pairs: [{ topic: STOOL, detail: 'hard, strain, pellet, stuck, sluggish' }],
   },
   diarrhea: {
-    names: 'diarrhea, diarrhoea, the =runs|=trots|=shits|=squits|=squirts, period =poops|=shits',
+    names:
+      'diarrhea, diarrhoea, the =runs|=trots|=shits|=squits|=squirts|=scutters, delhi belly, period =poops|=shits, ${GO}|run straight|right through me',
     pairs: [
       { topic: STOOL, detail: 'loose, runny, watery, liquid, explosive' },
       { topic: BELLY, detail: 'runny, loose' },
@@ -79,7 +81,10 @@ export const DIGESTION_WORDINGS = {
   },
 } satisfies SymptomWordings;
 
-const CRAVING = `crave, want, need, fancy, dying|desperate|gagging|longing|hankering|itching for,
+const CRAVING = `crave, want, need, fancy, desire, yearn, hanker, longing, =pining, tempted by,
+  dying|desperate|gagging|gasping|itching|aching|fiending|feening|keen|mad|appetite|taste for,
+  hanging|crying out? for, lusting after, demand, fixated on, on the brain, nothing but,
+ 
   could|would kill|die for, could|would murder|demolish|devour|inhale|smash, in mood for, jonesing,
   dream about|of, ${CANNOT} stop thinking about|of, ${KEEP}|only think about|of, all i can think about, ${CANNOT} get enough, obsessed with,
   want|need|dying|urge to eat, urge|hungry|screaming|begging for, give|get|bring me, gimme,

@@ -13,7 +13,7 @@ export const CARBS = `carb, carby, carbohydrate, starchy, stodge, stodgy, bread,
   sourdough, crumpet, ramen`;
 
 export const FRIED_FOOD = `deep? =fried chicken|food|rice?, greasy, grease, =fries, fry up, burger,
-  cheeseburger, nugget, wings, fast|junk|oily|fatty food, fish and chips, chippy, chip shop =chips?,
+  cheeseburger, nugget, wings, fast|junk|oily|fatty food, fish and chips, chippy, chip shop =chips?, =chips and|with gravy|curry, cheesy =chips,
   greasy|hot =chips, onion ring, mcdonalds, mcdonald, maccies, kfc, hash brown, battered, tempura`;
 
 export const FOOD = `${CHOCOLATE}, ${SWEETS}, ${SALTY_FOOD}, ${CARBS}, ${FRIED_FOOD}, salad, soup,

@@ -7,7 +7,8 @@ puppy|cat|girl|girls|woman|women|guy|people|everyone|everybody|someone|somebody|
 
 const ASKING_VERB =
   'am|is|are|was|were|do|does|did|can|could|should|shall|will|would|have|has|might';
-const LOG_VERB = 'log|add|record|track|mark|note|put|save|enter|jot|write|register|pop|set';
+const LOG_VERB =
+  'log|add|record|track|mark|note|put|save|enter|jot|write|register|pop|set|stick|chuck';
 
 /** Words that join clauses, or set something apart from the rest of one. */
 const JOINTS = {
@@ -15,9 +16,9 @@ const JOINTS = {
   or: 'or, nor, /',
   but: `but, though, although, however, except, apart from, other than, besides, whereas, instead,
     otherwise, anyway`,
-  because: 'because, which, hence, so that',
+  because: 'because, bc, which, hence, so that',
   /** What follows has its own day: "sore from yesterday's run". */
-  cause: `about, from, because of, due to, thanks to, ahead of, for my|our, re, regarding,
+  cause: `about, from, because|bc|cause of, due to, thanks to, ahead of, for my|our, re, regarding,
     at the thought of`,
   /** What follows only sets the scene: "dizzy after yoga". */
   setting: 'after, before, during, at, while, whilst, despite, post, pre, mid, on the way to',
@@ -31,8 +32,9 @@ const SUBJECTS = {
   me: 'me, myself, mine, us',
   my: 'my',
   thirdPerson: 'is, are, was, were, has, had, got, gets, feels, keeps, seems, looks, sounds',
-  person: `best|little|big|older|younger|teenage? ${PERSON}, she, he, her, his, you, your, their,
+  person: `me|best|little|big|older|younger|teenage? ${PERSON}, she, he, her, his, you, your, their,
     co worker, # year old, other half`,
+  theirs: 'her, his, their',
   pronoun: 'it, they, them, that, this, these, those, there, everything, things, both',
 };
 
@@ -51,16 +53,19 @@ const NEGATIONS = {
     cleared up?, lifted, disappeared, vanished, subsided, settled down?, faded, resolved, better,
     wore|worn off, let|letting up, calmed|died|gone|went|come down, broke, broken, healed, ended,
     none, nope, no more, free, fine, over, finished, done, not anymore, not any more, at bay,
-    absent`,
+    absent, nil, nada, zilch, zero, nowhere, buggered|cleared|backed off, packed it in, sorted,
+    never|not came|come|arrived|arrive|happened|happen|hit|materialised|materialized|returned back?,
+    never|not turned|turn|showed|show|shown up?, not issue|problem`,
 };
 
 /** Words that show a clause to be something other than a report of the user's own day. */
 const STANCES = {
-  request: `${LOG_VERB}, logging, ${LOG_VERB} me? down, make note,
+  request: `log, add, record, track, mark, note, put, save, enter, register, logging, ${LOG_VERB} me? down, make note,
     can|could|would|will you|i|we please? ${LOG_VERB} me? down?,
     want|need|like|forgot|meant to ${LOG_VERB} down?,
     would like|love to ${LOG_VERB}, can|could you please? make note, should ${LOG_VERB},
-    forgot|meant|wanted|want to say|mention, forgot|meant|wanted|want to tell you,
+    forgot|meant|wanted|want to say|mention, forgot|meant|wanted|want to tell you, wanted|want? to let you know, letting you know,
+   
     would you mind logging|adding, let us ${LOG_VERB}, want|need you to ${LOG_VERB}`,
   /** Opens a question wherever it stands. */
   question: `what, why, when|where|how|who ${ASKING_VERB}, how to|long|many|much|often|come,
@@ -69,7 +74,7 @@ const STANCES = {
     tell|show|teach me, explain, define, describe, wonder, wondering, curious, question,
     want|need|like to know|ask|learn|understand, does? anyone|anybody`,
   /** Opens a question only as the first words of a clause. */
-  opener: `is, are, does, can, should, would, will, how, which, who, where,
+  opener: `is, are, does, can, should, would, will, which, who, where,
     am|did|have|has|was|were|had i|you|we|it, has|have|was|were my, do`,
   supposing: `if, unless, in case, suppose, supposing, imagine, let us say, hypothetically,
     assuming, pretend, wish, hope, hoping, hopefully, praying, fingers crossed, thought,
@@ -81,9 +86,10 @@ const STANCES = {
     off to, heading, try|trying to avoid|prevent, to avoid|prevent, time to|for, packing for`,
   /** Asks for something other than a new entry. */
   command: `remind, reminder, reminders, delete, remove, undo, erase, unlog, cancel, recommend,
-    suggest, give me, search, look up, export, list`,
+    suggest, give me, search, look up, export, list, show, display, view, pull up, history, chart, graph, trend, trends,
+    stats, summary, summarise, summarize, compare, predict, pattern, patterns, buy, to do :, todo`,
   habit: `usually, always, often, sometimes, normally, typically, generally, occasionally, rarely,
-    regularly, tend|tends to, used to, prone to, whenever, history of, i get, i never get,
+    regularly, tend|tends to, used to, prone to, whenever, history of, never get,
     every|each|most month|months|cycle|cycles|time|period|week|day|days|morning|mornings|night,
     most nights|evenings|weeks, times|twice|once week|month, per day|week, daily, monthly,
     mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays|weekends,
@@ -91,7 +97,7 @@ const STANCES = {
     when i am|get|have|eat, run|runs in family`,
   /** Talk about a symptom, rather than of having it. */
   general: `i read, read that|about|somewhere|online, reading|learning|talking|talked about,
-    learned|learnt, heard, apparently, supposedly, they say, article, podcast, documentary, essay,
+    learned|learnt, heard, apparently, supposedly, they say, article, podcast, documentary, essay, writing, researching,
     video|book|project|presentation|lesson about, info, information, facts, meaning,
     tips, advice, remedies, remedy, treatment, treatments, ideas, recipe, recipes, that|to help,
     is|are|be normal|common, is|are|be sign|symptom|symptoms, can cause|help|make|be|mean, causes,
@@ -100,10 +106,11 @@ const STANCES = {
 };
 
 const DEGREES = {
-  mild: 'bit, little, slightly, slight, mild, mildly, kinda, sorta, kind|sort of, somewhat, tad',
+  mild: 'bit, little, slightly, slight, mild, mildly, kinda, sorta, kind|sort of, somewhat, tad, wee|tiny bit, a wee|touch, lowkey, low key',
   strong: `so, very, really, super, extremely, incredibly, totally, completely, absolutely, mega,
     hella, insanely, seriously, majorly, massively, beyond, utterly, ridiculously, too, such, af,
-    unbelievably, fucking, freaking, damn, highly, as hell|anything|fuck, much`,
+    unbelievably, bone, fierce, awfully, bloody, deeply, thoroughly, highkey, big time,
+    fucking, freaking, damn, highly, as hell|anything|fuck, much`,
 };
 
 /** Words that carry nothing to log. */
@@ -113,8 +120,8 @@ const SMALL_WORDS = {
   verb: `is, are, was, were, be, been, being, have, has, had, having, do, does, did, doing, done,
     get, gets, got, gotten, getting, go, goes, went, going, keep, keeps, kept, can, could, seem,
     seems, look, looks, looking, looked, take, took, taken, taking, use, used, noticed, noticing,
-    notice, experiencing, experienced, experience, manage|managed to?, end|ended up, make, makes,
-    making, made, eat, ate, eaten, seen, see, dealing|suffering with`,
+    notice, experiencing, experienced, experience, manage|managed to?, finish, complete, end|ended up, make, makes,
+    making, made, eat, ate, eaten, seen, see, dealing|suffering with, gone|went from`,
   preposition: 'in, on, of, to, for, with, by, around, into, over, across, near, through, under',
   filler: `a, an, the, my, our, some, any, another, more, all, quite, pretty, rather, fairly, real,
     even, ever, actually, honestly, literally, basically, definitely, officially, finally, already,
@@ -123,12 +130,15 @@ const SMALL_WORDS = {
     thanks, thank you, ok, okay, yeah, yes, yep, oh, hi, hey, hello, good morning|night, well, right, alright, ugh,
     omg, lol, lmao, haha, tbh, ngl, btw, fyi, wow, yay, phew, sadly, unfortunately, thankfully,
     thank god|goodness, at last, you know, so you know, as usual|always|expected, than usual|normal,
-    for once, for change, for some|no reason, :, myself, anymore, up, out, off, single,
+    for once, for change, for some|no reason, :, myself, anymore, so far, this week, earlier, overnight, 1th thing, morning, afternoon, evening,
+    all|most day|morning|afternoon|evening|week long?, at times, on and off, inside, overall, in total,
+    have|got to say|admit, must say|admit, it|thing|problem|news is it|this|that, total, up, out, off, single,
     not going to lie, do not know why, not sure why, no idea why, guess what, what a, no joke,
     can|could|will|would|does|did|has|have not stop|stopped|quit|shake|shift|budge|believe,
     can|could not stand|handle|bear|help, can|could not deal|cope with?, can|could not get rid of,
     never been|felt so|this|more, no matter what, no wonder, not only|just, that is why,
-    which is why, nothing but|helps|works, need help with, let me see|think, what else, what is it called, would say`,
+    which is why, nothing but|helps|works, need help with, let me see|think, what else, what is it called, what is word, what do you call it, how to say, how do you|i say,
+    what was it, what was i saying, what was i going to say, kindly, cheers, ta, hiya, whatsoever, would say`,
   woke: 'woke|woken up?',
   satOrSun: 'sat, sun',
   article: 'a, an, the, my',
@@ -158,6 +168,11 @@ export const GRAMMAR = {
 const verbs = (words: string) => new Set(words.split(/\s+/));
 
 export const PRESENT_VERBS = verbs('am is are have has do does can feel feels keep keeps hurts');
+
+/** After "I", these tell of a routine: "I take the pill at 8". */
+export const ROUTINE_VERBS = verbs(
+  'get go take use eat run walk swim jog cycle play train exercise travel fly',
+);
 
 export const PAST_VERBS = verbs(`was were had did got felt went took kept could woke slept threw
   ate ran walked swam cycled jogged hiked biked rode danced played lifted worked trained flew drove

@@ -4,7 +4,7 @@ import { FOOD } from './food';
 import type { Wording } from './wording';
 
 export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
-  Walk: { names: 'dog|power? walk, stroll, hike, ramble, trek, took dog out' },
+  Walk: { names: 'dog|power? walk, stroll, hike, ramble, trek, hillwalk, bushwalk, took dog out' },
   Run: { names: 'run, ran, jog, sprint, treadmill, parkrun, 5|10 k, marathon' },
   Yoga: {
     names: 'yoga flow?, pilates, vinyasa flow?, stretch, barre, tai chi, =mobility, =reformer',
@@ -25,7 +25,8 @@ export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
       padel, pickleball, hockey, rugby, cricket, softball, baseball, lacrosse, golf, climb, =bouldering,
       =boxing, kickboxing, karate, judo, taekwondo, jiu jitsu, martial arts, muay thai, gymnastics,
       skate, ski, snowboard, surf, kayak, paddleboard, cheerleading, =athletics, frisbee, trampoline,
-      horse|horseback riding, track|cheer practice, cross country`,
+      horse|horseback riding, camogie, handball, dodgeball, rounders, =fencing, wrestling, canoe,
+      rollerblade, skateboard, water polo, =sparring, mma, bjj, boxercise, track|cheer practice, cross country`,
   },
   Workout: {
     names: `workout, work out, exercise, gym, cardio, hiit, =circuits, circuit training, bootcamp,
@@ -41,6 +42,7 @@ const RENEWED = `change, new, fresh, replace, swap, switch, put, apply, insert, 
 
 export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
   Pill: {
+    names: `${TAKE} bc, bc =taken`,
     feelings: '=pill',
     pairs: [
       {
@@ -110,9 +112,9 @@ export const MEAL_WORDING: Wording = {
   names: `=ate, =eaten, for ${MEAL}|tea|dessert|pudding, as snack, snack|munch on`,
   pairs: [
     { topic: MEAL, detail: `${FOOD}, :` },
+    { topic: '=made, =cooked, =ordered', detail: FOOD },
     {
-      topic:
-        '=had, =having, =eating, grabbed, made, cooked, ordered, finished, devoured, demolished, scoffed, log, add',
+      topic: '=had, =having, =eating, grabbed, finished, devoured, demolished, scoffed, log, add',
       detail: `${FOOD}, ${MEAL}`,
     },
   ],

@@ -14,7 +14,10 @@ export const LOOKALIKES: Wording = {
     happy new year, happy monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend,
     calm down, =sleep tight, keep|stay calm, sad to|that|film|movie|song|news|story|book|ending, that is sad,
     confident that|in, time|case sensitive, sensitive skin|teeth|topic|subject|data|information,
-    sensitive to, light|sound|noise sensitivity, for crying out loud, cry|cried laughing,
+    sensitive to, light|sound|noise sensitivity, for crying out loud, so much for, over #? day|week|month,  day|days =left, hunger games,
+    before|until period =started|=came|=ended|began|arrived, stopped|quit =taking pill,
+    flight|trip got|was|is? cancelled|canceled, anxious to,
+    cry|cried laughing,
     cry|cried with laughter, pain in the neck|ass|arse|butt|bum|backside, what a pain|headache,
     is|was such a pain|headache, cramp style, =gas station|bill|price|tank|stove|cooker|leak|money,
     out of =gas, cabin|baby|hay fever, fever dream|pitch, hungry for, itch to, dream job|house|come,
@@ -32,6 +35,10 @@ export const LOOKALIKES: Wording = {
     
     =spotted a|an|the|my|him|her|them|it, the #th time|thing|1|half|week, love|hate|enjoy|miss =travelling|=traveling|=flying`,
   pairs: [
+    {
+      topic: 'meet, met, late, ready, time, break, stop, home',
+      detail: 'for breakfast|lunch|dinner',
+    },
     {
       topic:
         'buy, bought, need, want, out of, pack, find, stock up, pick up, allergic, order, price',

@@ -8,7 +8,7 @@ const MOMENT = 'minutes|2th|sec|moment';
 
 export const MOOD_WORDINGS = {
   happy: {
-    names: `happy, happier, happiest, =cheerful, cheery, joyful, joy, joyous, elated, ecstatic,
+    names: `happy, happier, happiest, =cheerful, cheery, =joyful, full joy, joyous, elated, ecstatic,
       overjoyed, upbeat, chipper, chirpy, euphoric, over moon, on cloud 9, on top world, smiley,
       =smiling, all smiles, grinning, =beaming, loving life, walking on air, chuffed, blissful,
       high spirits, good vibes, jolly, in good place`,
@@ -36,7 +36,7 @@ export const MOOD_WORDINGS = {
     names: `=emotional, oversensitive, hypersensitive, thin skinned, fragile, vulnerable,
       easily hurt|upset|offended, emotionally raw|fragile|sensitive|tender, in feels|feelings,
       take|took everything|things|it|stuff all? too? personally, hurt =feelings,
-      take|took everything|things|it to heart, everything|thing is? getting|gets to me`,
+      take|took everything|things|it to heart, everything|thing|comment is? getting|gets to me`,
     feelings: 'sensitive, touchy, raw, delicate',
     pairs: [{ topic: '=feelings', detail: 'hurt, bruised' }],
   },
@@ -68,7 +68,7 @@ export const MOOD_WORDINGS = {
     names: `irritable, cranky, grumpy, grouchy, snappy, snippy, snappish, crabby, ratty, tetchy,
       testy, narky, stroppy, mardy, bitchy, pissy, =annoyed, =agitated, short tempered|fuse,
       snap at, ${KEEP} snapping, =snapping, on last? nerve, short with, impatient, prickly, grump,
-      bite|bit|biting everyone|someone|people|his|her|their? head off, peeved, irked, arsey,
+      bite|bit|biting everyone|someone|people|his|her|their|husband|partner|boyfriend|mum|mom? head off, peeved, irked, arsey,
       everything|everyone|everybody|thing is? annoying|annoys|bugging, annoying|annoys|bugging me,
       winding me up, driving me mad|crazy|nuts|insane, driving me up wall, doing head in,
       rubbing me up? wrong, wrong side bed, setting|sets me off`,
@@ -143,7 +143,8 @@ export const ENERGY_WORDINGS = {
   brain_fog: {
     names: `brain fog, foggy, in fog|daze|haze, mental fog, =forgetful, scatterbrained, scatty, spacey,
       space|zone out, fuzzy|woolly|muddle headed, ${KEEP} forgetting, forgetting everything|things,
-      lose|lost train thought, brain dead, unfocused, muddled, ditzy`,
+      lose|lost train thought, read|reread same paragraph|sentence|page|line|email,
+      brain dead, unfocused, muddled, ditzy`,
     feelings: 'fuzzy, hazy, =scattered, =distracted, out of it, dazed, fog',
     lackOf: `focus, concentrate, think straight|clearly|properly, remember anything|thing|words,
       pay attention, stay focused, find words`,
@@ -162,7 +163,8 @@ export const ENERGY_WORDINGS = {
       ${CANNOT} be bothered|arsed|asked|fucked, ${CANNOT} get going|started,
       ${CANNOT} make|bring|get|force|motivate myself, ${CANNOT} face doing? anything,
       not want to do anything|thing, not ${FEEL} doing anything|much|thing,
-      no|zero desire|will|drive|urge to do`,
+      no|zero desire|will|drive|urge to do, not want to get off|out couch|sofa|bed,
+      ${CANNOT} get off couch|sofa, couch potato, bed rot`,
     lackOf: 'motivation, =drive, get up and go, willpower',
     pairs: [{ topic: '=motivation', detail: `${LOW}, ${BAD}` }],
   },

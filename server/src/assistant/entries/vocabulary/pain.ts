@@ -8,11 +8,12 @@ const PAIN = 'pain, ache, achy, hurt, sore';
 const AGONY = 'killing me?, =kills, agony, murder, murdering me';
 
 export const HURTS = `${PAIN}, ${AGONY}, tender, throb, twinge, stab, stabby, pang, discomfort, ouch,
-  =ow, playing|acting up, giving me grief|trouble|hell, screaming, niggle, on fire`;
+  =ow, playing|acting up, giving me grief|trouble|hell|gyp|jip|bother, bothering|troubling me, in bits,
+  screaming, niggle, on fire`;
 
 const HEADACHE = 'headache, headachy, headachey';
 const MIGRAINE = 'migraine headache|attack?';
-const CRAMPS = `=cramp, =cramps, =cramping, crampy, period|menstrual|pms pain|ache|cramp, cramp|crampy pain, dysmenorrhea,
+const CRAMPS = `=cramp, =cramps, =cramping, crampy, =got? period|menstrual|pms pain|ache|cramp, cramp|crampy pain, dysmenorrhea,
   dysmenorrhoea, stomachache, tummyache, bellyache`;
 const BACKACHE = 'backache, lumbago, sciatica';
 
@@ -45,17 +46,17 @@ export const PAIN_WORDINGS = {
       {
         topic: '=head, temple, skull, forehead, behind left|right? eye',
         detail: `${HURTS}, pound, split, bang, thump, pressure, explode, burst, hammer, pulse, vice,
-          vise, tight band, tension, going|about to explode|burst|split, drill, jackhammer`,
+          vise, squeeze, crush, tight band, tension, going|about to explode|burst|split, drill, jackhammer`,
       },
     ],
   },
   migraine: { names: MIGRAINE, feelings: '=migrate' },
   back_pain: {
-    names: `${BACKACHE}, bad back, put|threw|did back out|in`,
+    names: `${BACKACHE}, bad back, =back is|was bad|awful|terrible, put|threw|did back out|in`,
     pairs: [
       {
         topic: 'lower|low|upper|mid? =back, spine, lumbar, tailbone, sacrum, =back muscle',
-        detail: `${HURTS}, stiff, spasm, seize, tight, in bits|knots, breaking, tweaked`,
+        detail: `${HURTS}, stiff, spasm, seize, tight, in knots, breaking, tweaked`,
       },
     ],
   },
@@ -81,16 +82,15 @@ export const PAIN_WORDINGS = {
       {
         topic: 'ovulation, ovulatory, mid cycle, midcycle, egg release|drop, release egg',
         detail: `${HURTS}, cramp, pinch, stitch, pop`,
-        isOutcome: true,
       },
-      { topic: 'ovary', detail: 'ovulation', isOutcome: true },
+      { topic: 'ovary, left|right|1 side, twinge, pinch', detail: 'ovulation', isOutcome: true },
     ],
   },
   joint_pain: {
     names: 'arthritis, arthralgia',
     pairs: [
       {
-        topic: 'joint, knee, hip, wrist, ankle, elbow, knuckle, finger',
+        topic: 'joint, joint in body, knee, hip, wrist, ankle, elbow, knuckle, finger',
         detail: `${HURTS}, stiff, creaky, creak`,
       },
     ],

@@ -4,7 +4,7 @@ import type { Wording } from './wording';
 
 const PERIOD = `period, menses, menstruation, aunt|auntie|aunty flo|flow, flo, af, shark week, monthlies,
   time month, totm, crimson|red tide|wave, monthly visitor, mother nature, the painters, code red`;
-const GOT_PERIOD = `=got|=gotten 1th? period, ${COME} on period`;
+const GOT_PERIOD = `=got|=gotten 1th? period, after getting period, ${COME} on period`;
 const BLEEDING = 'bleed, bled, menstruating, flow';
 
 const flowThatIs = (detail: string) => [
@@ -13,7 +13,8 @@ const flowThatIs = (detail: string) => [
 
 export const PERIOD_WORDINGS: Record<'started' | 'ended', Wording> = {
   started: {
-    names: `${GOT_PERIOD}, cd 1, cycle day 1, new cycle, painters are in`,
+    names: `${GOT_PERIOD}, cd 1, cycle day 1, new cycle, painters are in, woke up? to|with period,
+      it is time month, guess who got her period`,
     feelings: `=came|=come on, day 1`,
     pairs: [
       {

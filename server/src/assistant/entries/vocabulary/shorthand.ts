@@ -17,12 +17,13 @@ export const RESPELLINGS = new Map([
     hows: how is, whys: why is, wheres: where is, theres: there is, heres: here is, hes: he is,
     shes: she is, theyre: they are, youre: you are, weve: we have, let's: let us,
     cant|cannot|cnt: can not, wont: will not, dont|dnt: do not, doesnt: does not,
-    didnt|didn: did not, isnt|aint: is not, arent: are not, wasnt: was not, werent: were not,
+    didnt|didn: did not, isnt|aint: is not, amnt: am not, dyou|dya: do you,
+    cannae: can not, dinnae: do not, didnae: did not, nae: no, arent: are not, wasnt: was not, werent: were not,
     havent|havnt: have not, hasnt: has not, hadnt: had not, couldnt|cudnt|coudnt: could not,
     wouldnt: would not, shouldnt: should not, gonna: going to, imma: i am going to,
     wanna: want to, gotta: have to, dunno: do not know, idk: i do not know, outta: out of,
     lotta: lot of, &|+|n|nd|adn: and, w|w/: with, w/o: without, u: you, ur: your, r: are,
-    y: why, wat|wut: what, hv|hav: have, bc|cos|coz|cuz|bcs|bcoz: because, tho: though,
+    y: why, wat|wut: what, hv|hav: have, cos|coz|cuz|bcs|bcoz: because, tho: though,
     b4: before, abt: about, thru: through, til|till: until, v|vv: very, rly|rlly|rele: really,
     pls|plz: please, rn|atm: now, tdy|tday|2day: today, tonite: tonight, nite: night,
     yday|yest|ystrdy|ytd|yesty|yda: yesterday, tmr|tmrw|tmw|tomoz|tomo: tomorrow,
@@ -41,7 +42,7 @@ export const RESPELLINGS = new Map([
 /** The other endings after an apostrophe. A possessive "s" is dropped. */
 export const ENDINGS = new Map(shortForms('ll: will, d: would, ve: have, re: are'));
 
-export const HESITATIONS = wordSet('um, umm, uh, uhh, uhm, er, erm, hmm, mm, ah, eh');
+export const HESITATIONS = wordSet('um, umm, uh, uhh, uhm, er, erm, em, ehm, och, hmm, mm, ah, eh');
 
 /** Fillers only when a comma follows. */
 export const SPOKEN_ASIDES = wordSet(`like, you know, kind of, sort of, basically, literally,
@@ -53,4 +54,5 @@ export const PADDING = wordSet(`a, an, the, my, some, any, this, that, these, th
   totally, completely, absolutely, literally, actually, honestly, seriously, extremely,
   incredibly, slightly, properly, proper, fairly, such, even, still, also, finally, already,
   definitely, officially, basically, constantly, suddenly, mega, hella, like, fucking, freaking,
-  damn, way, extra, weirdly, unusually, surprisingly, ridiculously`);
+  damn, way, extra, weirdly, unusually, surprisingly, ridiculously, ever, kindly, please, maybe,
+  quickly, bloody, fierce, lowkey, awfully, tad`);

@@ -57,7 +57,8 @@ const SWEAT = 'sweat, sweated, sweaty, drenched, soaked, soaking, dripping, clam
 
 export const SLEEP_WORDINGS = {
   slept_well: {
-    names: `well rested, out light, ${WAKE} up? feeling? refreshed|rested, =restful night`,
+    names: `well rested, out light, ${WAKE} up? feeling? refreshed|rested, =restful night,
+      ${GET} solid|full|good 8|9 hours`,
     feelings: '=rested',
     pairs: [
       {
@@ -81,7 +82,7 @@ export const SLEEP_WORDINGS = {
   },
   restless_sleep: {
     names: `toss and turn, =tossing, ${KEEP} on? waking me? up?, ${CANNOT} stay asleep,
-      restless|broken|disturbed night, up and down all night, in and out sleep, trouble staying asleep,
+      restless|broken|disturbed night, ${WAKE} up? a lot, up and down all night, in and out sleep, trouble staying asleep,
       ${CANNOT} get|go|fall back to? sleep|asleep`,
     pairs: [
       {
@@ -93,19 +94,19 @@ export const SLEEP_WORDINGS = {
         topic: `${WAKE} me? up?, awake, was|been up`,
         detail: `#|few|several|many|multiple|million|dozen|couple|bunch|loads|lots times, twice,
           every #|few|couple|half? hours, repeatedly, constantly, on and off, over and over,
-          again and again, at # am? and at? #, all night, throughout night, a lot`,
+          again and again, at # am? and at? #, all night, throughout night`,
       },
     ],
   },
   overslept: {
-    names: `overslept, oversleep, =slept|=sleeping in, lie in, slept through|past alarm,
+    names: `overslept, oversleep, =slept|=sleeping in, lie in, slept|straight|right through|past #? alarm,
       slept day|morning away, not ${GET}|wake up until ${LATE}, not ${GET} out bed until ${LATE},
       hypersomnia`,
     pairs: [
       {
         topic: SLEEP,
         detail: `10|11|12|13|14|15|16 hours, a lot, loads, too much|long, so much|long, all day|morning,
-          until|past ${LATE}, half|most day, late, forever, ages, longer`,
+          until|past ${LATE}, half|most day, =late, forever, for ages, longer`,
       },
     ],
   },

@@ -44,10 +44,12 @@ export const DAY_PHRASES = {
 };
 
 export const DURATION_PHRASES = {
-  minutes: '# minutes',
+  // A round number of "m" under 100 is seldom metres.
+  minutes: '# minutes, 5|10|15|20|25|30|35|40|45|50|55|60|75|90 m',
   hours: '#|an? hours',
-  hoursAndMinutes: '#|an hours and? # minutes, #|an hours 10|15|20|30|40|45|50',
+  hoursAndMinutes: '#|an hours and? # minutes|m, #|an hours 10|15|20|30|40|45|50',
   hoursAndAHalf: '#|an? hours and half, # and half hours',
+  hoursAndAQuarter: '#|an? hours and quarter',
   halfHour: 'half|1/2 hours',
   quarterHours: '#? quarter|quarters hours',
   coupleOfHours: 'couple hours',
