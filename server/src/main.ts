@@ -34,6 +34,7 @@ async function main() {
   await server.listen({ host: settings.host, port: settings.port });
   await stopSignal;
 
+  server.log.info('stopping');
   clearInterval(sweeper);
   await server.close();
   await database.destroy();

@@ -10,7 +10,18 @@ const address = (protocol: RegExp, example: string) =>
 const engineAddress = address(/^https?$/, 'http://127.0.0.1:8080/v1');
 const wholeNumber = z.string().regex(/^\d+$/, 'must be a whole number').transform(Number);
 const perMinute = wholeNumber.pipe(z.number().min(1, 'must be at least 1'));
-const list = z.string().transform(text => text.split(',').map(item => item.trim()));
+const listOf = (item: z.ZodType<string, string>) =>
+  z
+    .string()
+    .transform(text => text.split(/\s*,\s*/))
+    .pipe(z.array(item));
+const network = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list IP addresses or CIDR ranges',
+);
+const fingerprint = z
+  .string()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must list SHA-256 fingerprints, as keytool prints them');
 
 const APPLE_KEY_PARTS = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] as const;
 
@@ -24,11 +35,11 @@ const environmentSchema = z
     PORT: wholeNumber.pipe(z.number().max(65535, 'must be at most 65535')).default(3000),
     REQUESTS_PER_MINUTE: perMinute.default(2000),
     CHATS_PER_MINUTE: perMinute.default(30),
-    TRUSTED_PROXIES: list.default([]),
+    TRUSTED_PROXIES: listOf(network).default([]),
     APPLE_TEAM_ID: z.string().optional(),
     APPLE_KEY_ID: z.string().optional(),
     APPLE_PRIVATE_KEY: z.string().optional(),
-    ANDROID_CERT_FINGERPRINTS: list.default([]),
+    ANDROID_CERT_FINGERPRINTS: listOf(fingerprint).default([]),
     ASSISTANT_URL: engineAddress.optional(),
     ASSISTANT_MODEL: z.string().optional(),
     ASSISTANT_KEY: z.string().optional(),
@@ -53,7 +64,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
   const given = Object.entries(environment).filter(([, value]) => value);
   const { data: env, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) {
-    throw new Error(error.issues.map(({ path, message }) => `${path} ${message}`).join('; '));
+    const problems = error.issues.map(({ path: [name], message }) => `${String(name)} ${message}`);
+    throw new Error(problems.join('; '));
   }
   const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_PRIVATE_KEY: privateKey } = env;
   return {

@@ -1,8 +1,12 @@
+import { forgetAppleIdentities } from '../auth/appleSignIn';
 import { forgetCodes } from '../auth/signInCodes';
 import type { Database } from '../db/database';
 
+type AppleTokensToRevoke = string[];
+
 /** The foreign keys delete the user's records, and cut their token hashes loose to answer 410. */
-async function deleteUser(trx: Database, userId: string) {
+async function deleteUser(trx: Database, userId: string): Promise<AppleTokensToRevoke> {
+  const appleTokens = await forgetAppleIdentities(trx, userId);
   const user = await trx
     .deleteFrom('users')
     .where('id', '=', userId)
@@ -11,21 +15,23 @@ async function deleteUser(trx: Database, userId: string) {
   if (user?.email) {
     await forgetCodes(trx, user.email);
   }
+  return appleTokens;
 }
 
-export const eraseAccount = (db: Database, userId: string): Promise<void> =>
+export const eraseAccount = (db: Database, userId: string): Promise<AppleTokensToRevoke> =>
   db.transaction().execute(trx => deleteUser(trx, userId));
 
 const signUps = (db: Database) => db.selectFrom('users').select('id').where('profile', 'is', null);
 
 /** Removes a user who has no profile, token hashes and all. One who has a profile is left alone. */
-export const forgetSignUp = (db: Database, userId: string): Promise<void> =>
+export const forgetSignUp = (db: Database, userId: string): Promise<AppleTokensToRevoke> =>
   db.transaction().execute(async trx => {
     const signUp = await signUps(trx).where('id', '=', userId).forUpdate().executeTakeFirst();
-    if (signUp) {
-      await trx.deleteFrom('sessions').where('user_id', '=', userId).execute();
-      await deleteUser(trx, userId);
+    if (!signUp) {
+      return [];
     }
+    await trx.deleteFrom('sessions').where('user_id', '=', userId).execute();
+    return deleteUser(trx, userId);
   });
 
 export async function forgetAbandonedSignUps(db: Database, lastSeenBefore: Date): Promise<void> {

@@ -39,11 +39,12 @@ export async function signInWithApple(
   return startSession(db, linked.user_id);
 }
 
-export async function appleRefreshTokens(db: Database, userId: string): Promise<string[]> {
+/** Resolves with the refresh tokens that are now to be revoked. */
+export async function forgetAppleIdentities(db: Database, userId: string): Promise<string[]> {
   const identities = await db
-    .selectFrom('apple_identities')
-    .select('refresh_token')
+    .deleteFrom('apple_identities')
     .where('user_id', '=', userId)
+    .returning('refresh_token')
     .execute();
   return identities.map(identity => identity.refresh_token);
 }

@@ -35,6 +35,12 @@ export function createApi(trustedProxies: string[], log?: LogOutput) {
       delete headers['content-type'];
     }
   });
+  api.addHook('onSend', async (_request, reply) => {
+    // A connection that is kept alive would hold a shutdown up for over a minute.
+    if (!api.server.listening) {
+      reply.header('connection', 'close');
+    }
+  });
   return api;
 }
 
