@@ -75,6 +75,7 @@ export async function startTestServer(options: Options = {}) {
   return {
     ...first,
     databaseUrl,
+    env,
     mail,
     signIn,
 
