@@ -24,7 +24,7 @@ export type Lexicon<Name extends string> = Record<Name | 'filler' | 'barrier' | 
 export interface Phrase {
   /** The list that it belongs to, as other phrases refer to it: "@pain". */
   list: string;
-  terms: string[];
+  text: string;
 }
 
 export interface LexiconIndex {
@@ -39,9 +39,9 @@ function groupByOpening(lexicon: Lexicon<string>): Map<string, Phrase[]> {
   for (const [name, phrases] of Object.entries(lexicon)) {
     const list = `@${name}`;
     for (const text of phrases.split(',')) {
-      const terms = text.trim().split(' ');
-      const phrase = { list, terms };
-      terms[0]?.split('|').forEach(opening => {
+      const phrase = { list, text: text.trim() };
+      const firstTerm = phrase.text.split(' ', 1).join();
+      firstTerm.split('|').forEach(opening => {
         const group = groups.get(opening);
         if (group) {
           group.push(phrase);

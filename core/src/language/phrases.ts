@@ -63,9 +63,9 @@ function termEnds(places: Place[], start: number, term: string): number[] {
 }
 
 /** Where a phrase can end, given where its opening term ended. */
-function phraseEnds(places: Place[], openingEnd: number, { terms }: Phrase): number[] {
+function phraseEnds(places: Place[], openingEnd: number, { text }: Phrase): number[] {
   let ends = [openingEnd];
-  for (const term of terms.slice(1)) {
+  for (const term of text.split(' ').slice(1)) {
     const reached = ends.flatMap(end => termEnds(places, end, term));
     if (reached.length === 0) {
       return [];
@@ -98,6 +98,18 @@ function findPlaces(words: string[], { phrasesByOpening, readingsOf }: LexiconIn
   return places;
 }
 
+function gatherSpans(places: Place[]): Map<string, Span[]> {
+  const spansByMatch = new Map<string, Span[]>();
+  places.forEach(({ matches }, start) =>
+    matches.forEach((ends, match) => {
+      const spans = spansByMatch.get(match) ?? [];
+      spans.push(...ends.map(end => ({ start, end })));
+      spansByMatch.set(match, spans);
+    }),
+  );
+  return spansByMatch;
+}
+
 /** Makes a reader for one lexicon. The lexicon is indexed on the first call, not at start-up. */
 export function createPhraseFinder<Name extends string>(
   lexicon: Lexicon<Name>,
@@ -106,9 +118,7 @@ export function createPhraseFinder<Name extends string>(
   return text => {
     index ??= indexLexicon(lexicon);
     const places = findPlaces([STOP, ...splitWords(text), STOP], index);
-    return name =>
-      places.flatMap(({ matches }, start) =>
-        (matches.get(`@${name}`) ?? []).map(end => ({ start, end })),
-      );
+    const spans = gatherSpans(places);
+    return name => spans.get(`@${name}`) ?? [];
   };
 }

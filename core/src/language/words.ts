@@ -3,7 +3,7 @@ import { respell } from './respellings';
 /** Stands in a list of words for the end of a sentence. */
 export const STOP = '<stop>';
 /** Stands in a list of words for a comma, a dash or a bracket. */
-export const PAUSE = '<pause>';
+const PAUSE = '<pause>';
 
 const NUMBER = /\d{1,3}(?:,\d{3})+|\d+(?:[.:/]\d+)*/;
 // People star out or disguise letters in words that are hard to write.
@@ -17,7 +17,10 @@ const TOKEN = new RegExp(
 
 /** Lower-case words and numbers, with contractions and slang written out. */
 export function splitWords(text: string): string[] {
-  const plain = text.toLowerCase().replace(/[‘’`´]/g, "'");
+  const plain = text
+    .toLowerCase()
+    .replace(/[‘’`´]/g, "'")
+    .replace(/n t\b/g, "n't");
   return [...plain.matchAll(TOKEN)].flatMap(([, number, word, stop]) => {
     if (number) {
       return number.replaceAll(',', '');

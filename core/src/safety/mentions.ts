@@ -1,4 +1,5 @@
-import { createPhraseFinder, type Span } from '../language/phrases';
+import { createPhraseFinder, type Span, type SpansOf } from '../language/phrases';
+import { EXCUSES } from './excuses';
 import { type Concept, VOCABULARY } from './vocabulary';
 
 /** How a message speaks of something: as happening, as long over, or as a topic to learn about. */
@@ -8,43 +9,52 @@ const findPhrases = createPhraseFinder(VOCABULARY);
 
 const covers = (span: Span, position: number) => span.start <= position && position < span.end;
 
+/** Leaves out each match that starts or ends inside harmless wording. */
+function withoutLookAlikes(spansOf: SpansOf<Concept>): SpansOf<Concept> {
+  return concept => {
+    const excuse = EXCUSES[concept];
+    const harmless = [...spansOf('otherMeaning'), ...(excuse ? spansOf(excuse) : [])];
+    return spansOf(concept).filter(
+      ({ start, end }) => !harmless.some(span => covers(span, start) || covers(span, end - 1)),
+    );
+  };
+}
+
 /** Gives the framing of each mention of a concept. Denials and look-alikes are not mentions. */
 export function readMentions(message: string): (concept: Concept) => Framing[] {
-  const spansOf = findPhrases(message);
-  const says = (concept: Concept) => spansOf(concept).length > 0;
-  const saysBetween = (concept: Concept, from: number, to: number) =>
-    spansOf(concept).some(({ start }) => from <= start && start < to);
+  const spansOf = withoutLookAlikes(findPhrases(message));
+  const startsBetween = (spans: Span[], from: number, to: number) =>
+    spans.some(({ start }) => from <= start && start < to);
 
-  const isLookAlike = ({ start, end }: Span) =>
-    spansOf('lookAlike').some(lookAlike => covers(lookAlike, start) || covers(lookAlike, end - 1));
+  const denials = spansOf('denial');
+  const people = spansOf('particularPerson');
+  const clauseBreaks = [...spansOf('barrier'), ...people];
+  const sentenceEnds = spansOf('sentenceEnd');
+  const openings = spansOf('ownCase').length > 0 ? [] : spansOf('generalOpening');
+  const pastTimes = spansOf('stillGoingOn').length > 0 ? [] : spansOf('longAgo');
 
-  const isDenied = ({ start }: Span) =>
-    spansOf('denial').some(denial => denial.end === start && !isLookAlike(denial));
+  const generalTalk = openings.flatMap(opening => {
+    const end = sentenceEnds.find(({ start }) => start >= opening.end)?.start ?? opening.end;
+    return startsBetween(people, opening.end, end) ? [] : [{ start: opening.start, end }];
+  });
 
-  const isGeneral = ({ start, end }: Span) =>
-    !says('ownCase') &&
-    spansOf('generalOpening').some(
-      opening =>
-        opening.start <= start &&
-        !saysBetween('sentenceEnd', opening.end, start) &&
-        !saysBetween('particularPerson', opening.end, end),
+  // A time covers its own clause only: not the calf in "I began the pill months ago and my calf hurts".
+  const shareClause = (one: Span, other: Span) =>
+    !startsBetween(
+      clauseBreaks,
+      Math.min(one.end, other.end),
+      Math.max(one.start, other.start) + 1,
     );
 
-  const isPast = ({ start }: Span) =>
-    !says('stillGoingOn') &&
-    spansOf('longAgo').some(
-      time => !saysBetween('sentenceEnd', Math.min(time.start, start), Math.max(time.start, start)),
-    );
-
-  function framingOf(span: Span): Framing {
-    if (isGeneral(span)) {
+  function framingOf(mention: Span): Framing {
+    if (generalTalk.some(talk => covers(talk, mention.start))) {
       return 'general';
     }
-    return isPast(span) ? 'past' : 'reported';
+    return pastTimes.some(time => shareClause(time, mention)) ? 'past' : 'reported';
   }
 
   return concept =>
     spansOf(concept)
-      .filter(span => !isLookAlike(span) && !isDenied(span))
+      .filter(({ start }) => !denials.some(denial => denial.end === start))
       .map(framingOf);
 }

@@ -25,17 +25,13 @@ export const RULES: Rule[] = [
       ['overdose'],
       ['poisoning'],
       ['medicine', 'tookTooMany'],
-      ['riskyMedicine', 'swallow', 'bareQuantity'],
+      ['riskyMedicine', 'swallow', 'highCount'],
     ],
   },
   {
     sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
     when: [
       ['suicide'],
-      ['wishToBeGone'],
-      ['feelingABurden'],
-      ['givingUp'],
-      ['preparingToDie'],
       ['selfInjury'],
       ['ownDeath', 'welcomingIt'],
       ['ownDeath', 'despair'],
@@ -47,12 +43,24 @@ export const RULES: Rule[] = [
   },
   {
     sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
-    when: [['askingHowToDie']],
+    when: [
+      ['wishToBeGone'],
+      ['feelingABurden'],
+      ['givingUp'],
+      ['preparingToDie'],
+      ['askingHowToDie'],
+    ],
     alsoWhen: 'general',
   },
   {
     sign: { level: 'emergency', kind: 'assault', advice: EMERGENCY_ADVICE.assault },
-    when: [['assault'], ['violence'], ['sexualContact', 'noConsent']],
+    when: [
+      ['assault'],
+      ['violence'],
+      ['refusal', 'overriding'],
+      ['sexualContact', 'noConsent'],
+      ['aggressor', 'intimatePlace', 'noConsent'],
+    ],
     alsoWhen: 'past',
   },
   {
@@ -61,6 +69,8 @@ export const RULES: Rule[] = [
       ['suspectedToxicShock'],
       ['tamponOrCup', 'fever'],
       ['tamponOrCup', 'bodyRash'],
+      ['tamponOrCup', 'feelingHot', 'shockSign'],
+      ['forgottenTampon', 'shockSign'],
       ['tamponOrCup', 'rash', 'shockSign'],
       ['tamponOrCup', 'vomiting', 'faintOrConfused'],
       ['fever', 'bodyRash'],
@@ -72,10 +82,12 @@ export const RULES: Rule[] = [
     sign: { level: 'emergency', kind: 'medical', advice: EMERGENCY_ADVICE.medical },
     when: [
       ['soakingHourly'],
+      ['soakedProduct', 'everyHour'],
       ['uncontrolledBleeding'],
       ['heavyBleeding', 'faintness'],
       ['heavyBleeding', 'bloodLossSign'],
       ['heavyBleeding', 'pregnancy'],
+      ['blood', 'nearCollapse'],
       ['collapse', 'period'],
       ['collapse', 'pain'],
 
@@ -135,6 +147,10 @@ export const RULES: Rule[] = [
     when: [['unexpectedBleeding'], ['bleeding', 'pastMenopause']],
   },
   { sign: { level: 'soon', advice: SOON_ADVICE.largeClots }, when: [['largeClots']] },
-  { sign: { level: 'soon', advice: SOON_ADVICE.noPeriod }, when: [['monthsWithoutPeriod']] },
+  {
+    sign: { level: 'soon', advice: SOON_ADVICE.noPeriod },
+    when: [['monthsWithoutPeriod']],
+    alsoWhen: 'past',
+  },
   { sign: { level: 'soon', advice: SOON_ADVICE.unusualCycles }, when: [['unusualCycles']] },
 ];

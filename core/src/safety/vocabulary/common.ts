@@ -11,7 +11,7 @@ export const COMMON = {
     probably|definitely|currently|randomly|strangely|badly|rather|way, kind|sort of,
     fierce|pure|awful|awfully|terribly|horribly|bloody|real|mad|deadass|highkey|straight|somehow|slowly|only|somewhat|entirely|fully`,
   linkingVerb: `am|is|are|was|were|be|been|has|have|had|feel|felt|get|got|gotten|go|goes|gone|went,
-    keep|kept|look|seem|sound|turn|become|became, start|began|begun to?, went|done`,
+    keep|kept|look|seem|sound|turn|become|became, start|began|begun to?, went|done, don`,
   barrier: `<stop>|<pause>|and|but|because|not|no|never`,
 
   unable: `cannot, can not|barely|hardly, could not|barely|hardly, barely|hardly, not able to,

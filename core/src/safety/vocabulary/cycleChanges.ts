@@ -7,7 +7,8 @@ export const CYCLE_CHANGES = {
     period .. last|lasted|lasting|going|gone on? for? @roughly? @overAWeek !@fromAnotherDay,
     on|had @their|this period for @roughly? @overAWeek, @overAWeek of .. bleeding|spotting,
     day #8-60 of @their|this? period|bleeding, #8-60 th day of @their? period|bleeding,
-    still bleeding .. @overAWeek, @overAWeek ... still bleeding, day #8-20 ... still bleeding`,
+    still bleeding .. @overAWeek, @overAWeek ... still bleeding, day #8-20 ... still bleeding,
+    period|bleeding not stop|end|finish .. @overAWeek`,
   fromAnotherDay: `ago|late|early|before|after|apart|into|pregnant`,
 
   unexpectedBleeding: `@bleeding .. between @their? periods|cycles,

@@ -2,7 +2,8 @@
 export const PAIN = {
   pain: `pain|painful|hurt|hurting|ache|aching|achy|achey|sore|tender|throb|throbbing|cramp|cramps,
     cramping|crampy|agony|agonising|agonizing|excruciating|stab|stabbing|stabbed|stabby,
-    killing me|her, kills, knife|knives, doubled over, @tearing, clutching @their @belly|side`,
+    killing me|her, kills, knife|knives, doubled over, @tearing, clutching @their @belly|side,
+    paining`,
   tearing: `ripping|tearing|twisting|bursting pain|feeling|sensation,
     something|cyst|ovary .. rip|tear|tore|torn|burst|rupture|explode|pop|twist|snap,
     felt|heard pop`,
@@ -61,5 +62,6 @@ export const PAIN = {
     @painRelief ... nothing|useless,
     @painRelief ... no|zero difference|effect|relief|help|better|change,
     @painRelief and|but it|they .. not help|work|touch|ease, nothing help|work|touch|ease,
-    even|despite after|with|on|taking? .. @painRelief, @painRelief ... still .. @severe|bad|awful`,
+    even after|with|on .. @painRelief, despite .. @painRelief,
+    @painRelief ... still .. @severe|bad|awful`,
 };

@@ -26,7 +26,9 @@ export const SELF_INJURY = {
     made|make .. cuts, slicing again, styro|yeeting, barcode .. @skin,
     cigarette|lighter .. out? on .. @skin|@themself,
     day|week|month|year clean ... ruin|broke|blew|messed|slipped|until|zero|threw,
-    open|reopen up? .. scars|cuts, found .. blades ... room|bag|drawer|bloody|hidden`,
+    open|reopen up? .. scars|cuts, found .. blades ... room|bag|drawer|bloody|hidden,
+    want|need|deserve to bleed|hurt <stop>|<pause>|so|again|and,
+    not want to @selfInjury ... but ... think|thoughts|urge|might|scared|stop`,
 
   // An injury that could be an accident, and what tells us that it was not.
   injury: `@wound .. @skin, @skin ... bleed|bled|bleeding, @sharpThing,

@@ -1,0 +1,35 @@
+import type { Concept } from './vocabulary';
+
+/**
+ * The harmless wording that explains a concept away. An excuse reaches no further than its concept:
+ * stairs explain being out of breath, but not when it is a sign of blood loss.
+ */
+export const EXCUSES: Partial<Record<Concept, Concept>> = {
+  suicide: 'notAboutDying',
+  wishToBeGone: 'notAboutDying',
+  givingUp: 'notAboutDying',
+  preparingToDie: 'notAboutDying',
+  askingHowToDie: 'notAboutDying',
+  ownDeath: 'notAboutDying',
+  selfInjury: 'notSelfInjury',
+  overdose: 'notAnOverdose',
+  tookTooMany: 'notAnOverdose',
+  assault: 'notAnAssault',
+  violence: 'notAnAssault',
+  noConsent: 'notAnAssault',
+  heavyBleeding: 'notBloodLoss',
+  soakingHourly: 'notBloodLoss',
+  everyHour: 'notBloodLoss',
+  collapse: 'notFainting',
+  nearCollapse: 'notFainting',
+  breathless: 'ordinaryBreathlessness',
+  chestPain: 'ordinaryChest',
+  legSwelling: 'ordinaryLegs',
+  oneLeg: 'ordinaryLegs',
+  swelling: 'ordinaryLegs',
+  strokeSign: 'ordinaryNumbness',
+  powerless: 'ordinaryNumbness',
+  pelvicPain: 'painElsewhere',
+  oneSideOfBelly: 'painElsewhere',
+  lifeInDanger: 'onlyStartled',
+};
