@@ -5,7 +5,9 @@ import type { Concept } from './vocabulary';
  * stairs explain being out of breath, but not when it is a sign of blood loss.
  */
 export const EXCUSES: Partial<Record<Concept, Concept>> = {
-  suicide: 'notAboutDying',
+  namingSuicide: 'notAboutDying',
+  wantingToDie: 'notAboutDying',
+  endingOwnLife: 'notAboutDying',
   wishToBeGone: 'notAboutDying',
   givingUp: 'notAboutDying',
   preparingToDie: 'notAboutDying',

@@ -31,7 +31,7 @@ export const RULES: Rule[] = [
   {
     sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
     when: [
-      ['suicide'],
+      ['namingSuicide'],
       ['selfInjury'],
       ['ownDeath', 'welcomingIt'],
       ['ownDeath', 'despair'],
@@ -44,12 +44,16 @@ export const RULES: Rule[] = [
   {
     sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
     when: [
+      ['wantingToDie'],
+      ['endingOwnLife'],
+      ['thinkingOfAMethod'],
       ['wishToBeGone'],
       ['feelingABurden'],
       ['givingUp'],
       ['preparingToDie'],
       ['askingHowToDie'],
     ],
+    // "What's the point of living?" is no general question.
     alsoWhen: 'general',
   },
   {
@@ -81,6 +85,7 @@ export const RULES: Rule[] = [
   {
     sign: { level: 'emergency', kind: 'medical', advice: EMERGENCY_ADVICE.medical },
     when: [
+      // Losing too much blood.
       ['soakingHourly'],
       ['soakedProduct', 'everyHour'],
       ['uncontrolledBleeding'],
@@ -91,6 +96,7 @@ export const RULES: Rule[] = [
       ['collapse', 'period'],
       ['collapse', 'pain'],
 
+      // An ectopic pregnancy, a twisted ovary or a burst cyst.
       ['pelvicPain', 'severe', 'sudden'],
       ['pain', 'severe', 'oneSideOfBelly'],
       ['pain', 'sudden', 'oneSideOfBelly'],
@@ -108,6 +114,7 @@ export const RULES: Rule[] = [
       ['possiblePregnancy', 'pain', 'oneSideOfBelly'],
       ['possiblePregnancy', 'pelvicPain', 'severe'],
 
+      // The heart and lungs, a clot, a stroke or sepsis.
       ['chestPain'],
       ['breathless'],
       ['legSwelling', 'legPainOrHeat'],
