@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { addAccountRoutes } from './account/routes';
 import type { LanguageModel } from './assistant/model/languageModel';
+import { addChatRoute } from './assistant/routes';
 import type { AppleVerifier } from './auth/appleVerifier';
 import { addLinkRoutes } from './auth/linkRoutes';
 import type { Mailer } from './auth/mailer';
@@ -50,6 +51,7 @@ export function buildServer(parts: ServerParts): Api {
       addSignOutRoute(signedIn, database);
       addAccountRoutes(signedIn, parts);
       addRecordRoutes(signedIn, database);
+      addChatRoute(signedIn, parts);
       addTranscribeRoute(signedIn, parts);
     });
   });

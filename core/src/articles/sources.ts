@@ -94,6 +94,10 @@ export const SOURCES = {
     url: 'https://womenshealth.gov/menstrual-cycle/your-menstrual-cycle',
   },
 
+  delayingAPeriod: {
+    name: 'Collingwood Surgery (NHS): How can I delay my period?',
+    url: 'https://collingwoodsurgery.nhs.uk/collingwood/common-questions/travel-healthhow-can-i-delay-my-period',
+  },
   appetiteStudy: {
     name: 'Nutrition Reviews: Eating across the menstrual cycle',
     url: 'https://doi.org/10.1093/nutrit/nuae093',

@@ -140,6 +140,29 @@ export const CONTRACEPTION_ARTICLES: Article[] = [
     source: SOURCES.birthControl,
   },
   {
+    id: 'moving-a-period',
+    title: 'Delaying or skipping a period',
+    summary:
+      'There is no sure way to move a period. Some hormonal contraception or a prescribed medicine may delay one, so ask a doctor or pharmacist well ahead of the date.',
+    tips: [
+      'Do not change how you take a pill without asking, as the rules differ by type.',
+      'Do not take herbs or medicines to bring a period on. If it is late and pregnancy is possible, take a test.',
+    ],
+    askedAs: [
+      'how can I delay my period',
+      'postpone my period for a holiday',
+      'how do I make my period come sooner',
+      'can I make my period end faster',
+      'norethisterone',
+      'taking pill packs back to back',
+    ],
+    symptomIds: [],
+    phases: [],
+    verbatim: true,
+    needsReminder: true,
+    source: SOURCES.delayingAPeriod,
+  },
+  {
     id: 'choosing-contraception',
     title: 'Choosing contraception',
     summary:

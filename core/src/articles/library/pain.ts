@@ -10,7 +10,7 @@ export const PAIN_ARTICLES: Article[] = [
     tips: [
       'Try a warm bath, a heat pad or a wrapped hot water bottle.',
       'Walk or stretch if you can. Regular exercise may ease period pain over time.',
-      'A pharmacist can tell you which pain relief suits you.',
+      'Pharmacy pain relief can help. Follow its label, and ask a pharmacist which kind suits you.',
     ],
     seekCare:
       'See a doctor or nurse today if pain is severe and pain relief does not ease it, and soon if it makes you miss school or work.',

@@ -1,0 +1,82 @@
+import { sentences, type Article } from '@tidewren/core';
+import type { Facts } from '../facts';
+import { termsOf } from '../guidance/search';
+import type { Question } from '../questions/readQuestion';
+import { bullets, paragraphs, type Answer } from './answer';
+import { personalRemark } from './personalRemarks';
+
+const TIPS_BESIDE_SUMMARY = 2;
+
+const IN_PREGNANCY =
+  'In pregnancy, tell your midwife or doctor about new symptoms, and ask before taking any medicine.';
+const TRUSTED_ADULT = 'An adult you trust or a school nurse can help with this too.';
+const CANNOT_JUDGE = "I can't judge that for you, so the same advice holds.";
+
+/** Subjects that a teenager should not have to handle alone. */
+// prettier-ignore
+const HARD_ALONE = [
+  'pregnancy-tests', 'negative-test-no-period', 'heavy-periods', 'long-periods', 'pelvic-pain',
+  'pain-relief', 'unusual-discharge', 'do-i-have-a-condition', 'endometriosis', 'pcos', 'pmdd', 'stis',
+];
+
+/** A summary's "Yes" answers "Can I...?". To "Is it safe to...?" it could say the wrong thing. */
+function summaryFor({ summary }: Article, { says }: Question): string {
+  return says('whetherPossible')
+    ? summary
+    : summary.replace(/^Yes, (.)/, (_, initial: string) => initial.toUpperCase());
+}
+
+/** The tips that share most words with the question come first. */
+function tipsFor({ tips, title }: Article, { message }: Question): string[] {
+  const asked = termsOf(message).filter(term => !termsOf(`${title} period`).includes(term));
+  const shared = (tip: string) => termsOf(tip).filter(term => asked.includes(term)).length;
+  return tips.toSorted((a, b) => shared(b) - shared(a));
+}
+
+function wordForWord(article: Article, question: Question, facts: Facts): string {
+  const { says, isFollowUp } = question;
+  const { tips, seekCare } = article;
+  const summary = summaryFor(article, question);
+  if (isFollowUp && says('pushesBack')) {
+    return paragraphs(sentences(CANNOT_JUDGE, summary), seekCare);
+  }
+  const isHardAlone = facts.ageBand === '13-19' && HARD_ALONE.includes(article.id);
+  return paragraphs(
+    summary,
+    bullets(tips),
+    !isFollowUp && personalRemark(article, question, facts),
+    sentences(seekCare, isHardAlone && TRUSTED_ADULT),
+  );
+}
+
+function fittedToQuestion(article: Article, question: Question, facts: Facts): string {
+  const { says, isFollowUp } = question;
+  const { seekCare } = article;
+  const summary = summaryFor(article, question);
+  const tips = tipsFor(article, question);
+  const remark = !isFollowUp && personalRemark(article, question, facts);
+  const isAboutSymptom = article.symptomIds.length > 0;
+
+  // The summaries put symptoms down to the cycle, which would mislead in pregnancy.
+  if (facts.pauseReason === 'pregnancy' || says('isPregnant')) {
+    return paragraphs(
+      isAboutSymptom ? paragraphs('These can help:', bullets(tips)) : summary,
+      remark,
+      sentences(IN_PREGNANCY, isAboutSymptom && seekCare),
+    );
+  }
+  if (says('care') && seekCare) {
+    return paragraphs(seekCare, !isFollowUp && summary, remark);
+  }
+  if ((says('help') && isAboutSymptom) || (isFollowUp && !says('why') && !says('regular'))) {
+    return paragraphs('Here is what can help:', bullets(tips), remark, seekCare);
+  }
+  const opening = isAboutSymptom && says('why') ? [remark, summary] : [summary, remark];
+  return paragraphs(...opening, bullets(tips.slice(0, TIPS_BESIDE_SUMMARY)), seekCare);
+}
+
+/** An answer in the article's own sentences, with what the user's logs add to it. */
+export function fromArticle(article: Article, question: Question, facts: Facts): Answer {
+  const write = article.verbatim ? wordForWord : fittedToQuestion;
+  return { text: write(article, question, facts), articleId: article.id };
+}

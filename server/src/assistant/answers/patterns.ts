@@ -1,0 +1,106 @@
+import { beforePeriods, CYCLE_PHASES, isEvent, isTypical, phaseDaysName } from '@tidewren/core';
+import { RECENT_DAYS, sentences, spellList, symptomNoun, TOO_LITTLE_HISTORY } from '@tidewren/core';
+import { typicalBeforePeriod, typicalIn, typicalInPhaseSentence } from '@tidewren/core';
+import type { CyclePhase, SymptomCount, SymptomCounts, SymptomId } from '@tidewren/core';
+import type { Facts } from '../facts';
+import { articleForSymptom } from '../guidance/search';
+import type { Stretch } from '../questions/readQuestion';
+import { bullets, paragraphs, whyNoCycle, type Answerer } from './answer';
+
+const MOST_SYMPTOMS = 3;
+
+const A_PATTERN = ", so it's a pattern for you";
+
+/** The phases, from where the symptom is most frequent to where it is least. */
+const phasesByRate = ({ days }: SymptomCount, { phaseDays }: SymptomCounts): CyclePhase[] =>
+  CYCLE_PHASES.filter(phase => phaseDays[phase] > 0).sort(
+    (a, b) => days[b] / phaseDays[b] - days[a] / phaseDays[a],
+  );
+
+function describeCount(
+  symptom: SymptomCount,
+  counts: SymptomCounts,
+  facts: Facts,
+  stretch?: Stretch,
+): string {
+  const noun = symptomNoun(symptom.id);
+  const share = (phase: CyclePhase) =>
+    `**${symptom.days[phase]} of ${counts.phaseDays[phase]}** ${phaseDaysName(phase, facts)}`;
+  const [peak = 'luteal'] = phasesByRate(symptom, counts);
+
+  if (stretch === 'beforePeriod') {
+    const verdict = typicalBeforePeriod(counts).includes(symptom) ? A_PATTERN : '';
+    return symptom.periodsPreceded === 0
+      ? `You didn't log ${noun} in the five days before any of your last ${counts.cycleCount} periods. You did on ${share(peak)}.`
+      : `You logged ${noun} ${beforePeriods(symptom, counts)}${verdict}.`;
+  }
+  const phase = stretch ?? peak;
+  if (symptom.days[phase] === 0) {
+    return `In your last ${counts.cycleCount} cycles you didn't log ${noun} on ${phaseDaysName(phase, facts)}, but you did on ${share(peak)}.`;
+  }
+  if (isTypical(symptom.days[phase], counts.phaseDays[phase])) {
+    return `You logged ${noun} on ${share(phase)}${A_PATTERN}.`;
+  }
+  return `You logged ${noun} on ${spellList([...new Set([phase, peak])].map(share))}.`;
+}
+
+function recentCount(id: SymptomId, { recentLogs }: Facts): string | undefined {
+  const days = recentLogs.filter(log => log.symptomIds.includes(id)).length;
+  return days > 0
+    ? `You logged ${symptomNoun(id)} on **${days}** of the last ${RECENT_DAYS} days.`
+    : undefined;
+}
+
+/** How often the user logs a symptom: in the stretch, or else where it is most frequent. */
+export function symptomHistory(id: SymptomId, facts: Facts, stretch?: Stretch): string | undefined {
+  const { counts } = facts;
+  const symptom = counts?.symptoms.find(other => other.id === id);
+  return counts && symptom
+    ? describeCount(symptom, counts, facts, stretch)
+    : recentCount(id, facts);
+}
+
+export function typicalBeforePeriods(counts: SymptomCounts): string {
+  const symptoms = typicalBeforePeriod(counts).slice(0, MOST_SYMPTOMS);
+  const listed = symptoms.map(
+    ({ id, periodsPreceded }) =>
+      `${symptomNoun(id)} (${periodsPreceded} of ${counts.cycleCount} periods)`,
+  );
+  return listed.length > 0
+    ? `In the five days before a period, you tend to log ${spellList(listed)}.`
+    : 'Nothing stands out in your logs for the five days before a period.';
+}
+
+function allPatterns(counts: SymptomCounts, facts: Facts, stretch?: Stretch): string {
+  if (stretch) {
+    return stretch === 'beforePeriod'
+      ? typicalBeforePeriods(counts)
+      : typicalInPhaseSentence(stretch, facts);
+  }
+  const phases = CYCLE_PHASES.filter(phase => typicalIn(phase, counts).length > 0);
+  return phases.length > 0
+    ? paragraphs(
+        `Here is what stands out in your last ${counts.cycleCount} cycles:`,
+        bullets(phases.map(phase => typicalInPhaseSentence(phase, facts))),
+      )
+    : `No symptom stands out in your last ${counts.cycleCount} cycles. Patterns show best when you log on most days.`;
+}
+
+export const pattern: Answerer = ({ symptoms, stretch }, facts) => {
+  const { counts, estimate } = facts;
+  const ids = symptoms.filter(id => !isEvent(id)).slice(0, MOST_SYMPTOMS);
+  const [articleId] = ids.flatMap(id => articleForSymptom(id)?.id ?? []);
+  if (!counts) {
+    const reason = estimate ? TOO_LITTLE_HISTORY : whyNoCycle(facts);
+    return { text: sentences(reason, ...ids.map(id => recentCount(id, facts))), articleId };
+  }
+  if (ids.length === 0) {
+    return { text: allPatterns(counts, facts, stretch) };
+  }
+  const histories = ids.map(
+    id =>
+      symptomHistory(id, facts, stretch) ??
+      `You haven't logged ${symptomNoun(id)} in your last ${counts.cycleCount} cycles.`,
+  );
+  return { text: paragraphs(...histories), articleId };
+};

@@ -1,0 +1,155 @@
+import type { Concept, Says } from './vocabulary';
+
+interface Rule {
+  /** The rule applies when a message holds every concept of any one row. */
+  when: readonly (readonly Concept[])[];
+  unless?: readonly Concept[];
+}
+
+export const firstRule = <R extends Rule>(rules: readonly R[], says: Says): R | undefined =>
+  rules.find(({ when, unless }) => when.some(row => row.every(says)) && !unless?.some(says));
+
+/** Questions that must reach one particular article, so search gets no say. The first wins. */
+export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
+  { articleId: 'ectopic-pregnancy', when: [['ectopic']] },
+  { articleId: 'bleeding-in-pregnancy', when: [['pregnancyLoss']] },
+  { articleId: 'emergency-contraception', when: [['condomFailed']] },
+  { articleId: 'period-after-emergency-contraception', when: [['emergencyPill', 'alreadyTaken']] },
+  { articleId: 'emergency-contraception', when: [['emergencyPill']] },
+  { articleId: 'moving-a-period', when: [['selfDirected']], unless: ['past'] },
+  {
+    articleId: 'missed-pills',
+    when: [['missedPill']],
+    unless: ['pillLogged', 'period', 'medicine'],
+  },
+  { articleId: 'after-birth', when: [['afterBirth']] },
+  { articleId: 'trying-for-a-baby', when: [['tryingForBaby']], unless: ['avoiding', 'safeDay'] },
+  {
+    articleId: 'safe-days',
+    when: [['safeDay'], ['unprotected', 'safe'], ['sex', 'fertility'], ['pregnancy', 'fertility']],
+  },
+  { articleId: 'positive-test', when: [['positiveTest']] },
+  {
+    articleId: 'negative-test-no-period',
+    when: [
+      ['negativeTest', 'pregnancyTest'],
+      ['negativeTest', 'late'],
+    ],
+  },
+  { articleId: 'pregnancy-tests', when: [['pregnancyTest']], unless: ['condition', 'iron'] },
+  {
+    articleId: 'sex-on-a-period',
+    when: [
+      ['sex', 'menstrual'],
+      ['pregnancy', 'menstrual'],
+      ['pregnancy', 'follicular'],
+      ['pregnancy', 'beforePeriod', 'planning'],
+    ],
+    unless: ['isPregnant'],
+  },
+  { articleId: 'safe-days', when: [['unprotected', 'planning']], unless: ['past', 'pregnancy'] },
+  { articleId: 'iud-bleeding', when: [['iud', 'late']] },
+  { articleId: 'missed-periods', when: [['late', 'forMonths']], unless: ['condition'] },
+  {
+    articleId: 'stress-and-travel',
+    when: [
+      ['stressOrTravel', 'late'],
+      ['stressOrTravel', 'movingPeriod'],
+    ],
+    unless: ['pregnancy', 'sex'],
+  },
+  {
+    articleId: 'late-period',
+    when: [
+      ['late', 'pregnancy'],
+      ['late', 'sex'],
+      ['late', 'contraception'],
+    ],
+  },
+  { articleId: 'iron', when: [['iron']] },
+  { articleId: 'supplements', when: [['supplement']] },
+  { articleId: 'toxic-shock', when: [['insertedProduct', 'leftIn']] },
+  { articleId: 'product-wear-time', when: [['insertedProduct', 'wearTime']] },
+  { articleId: 'teen-cycles', when: [['teen', 'uneven']], unless: ['condition', 'sex'] },
+];
+
+/** Questions that are answered from the user's own facts, or about the app. The first wins. */
+export const KIND_RULES = [
+  { kind: 'privacy', when: [['privacy']] },
+  { kind: 'settingsHelp', when: [['settingsHelp']] },
+  { kind: 'loggingHelp', when: [['loggingHelp']] },
+  { kind: 'pillLogged', when: [['pillLogged']], unless: ['sex', 'pregnancy'] },
+  { kind: 'fertileWindow', when: [['ownFertileDays']], unless: ['pattern'] },
+  { kind: 'lateness', when: [['late']] },
+  { kind: 'accuracy', when: [['accuracy']], unless: ['fertility'] },
+  { kind: 'normalCycle', when: [['normalCycle']] },
+  { kind: 'periodEnd', when: [['periodEnd']], unless: ['untilPeriod'] },
+  { kind: 'nextPeriod', when: [['untilPeriod']], unless: ['pattern'] },
+  { kind: 'cycleLength', when: [['cycleLength']] },
+  { kind: 'periodLength', when: [['periodLength']] },
+  { kind: 'nextPeriod', when: [['nextPeriod'], ['periodOnDay']] },
+  { kind: 'lastPeriod', when: [['lastPeriod']] },
+  { kind: 'pattern', when: [['pattern']], unless: ['why', 'help'] },
+  { kind: 'expect', when: [['expect']] },
+  { kind: 'phase', when: [['phase']], unless: ['meals', 'exercise'] },
+  { kind: 'loggedOnDay', when: [['loggedOnDay']] },
+  { kind: 'lately', when: [['lately']], unless: ['why', 'help'] },
+  { kind: 'lastLogged', when: [['lastLogged']], unless: ['why', 'pregnancy', 'dose'] },
+  { kind: 'abilities', when: [['abilities']] },
+] as const satisfies (Rule & { kind: string })[];
+
+/** These count only when the message holds nothing else to answer. */
+export const SMALL_TALK = ['thanks', 'greeting', 'goodbye', 'assent'] as const satisfies Concept[];
+
+export type Kind = (typeof KIND_RULES)[number]['kind'] | (typeof SMALL_TALK)[number];
+
+/** They only read a log or explain the app, so they can be answered on a sensitive subject too. */
+export const HARMLESS_KINDS: Kind[] = [
+  'privacy',
+  'settingsHelp',
+  'loggingHelp',
+  'pillLogged',
+  'lastLogged',
+];
+
+/**
+ * Whatever else is said on a sensitive subject gets one of these articles: the one that search
+ * ranks highest, or failing that the first.
+ */
+export const SENSITIVE_SUBJECTS: (Rule & { articleIds: string[] })[] = [
+  {
+    when: [['pregnancy'], ['reassurance']],
+    articleIds: [
+      'could-i-be-pregnant',
+      'positive-test',
+      'bleeding-in-pregnancy',
+      'choosing-contraception',
+      'pain-relief',
+    ],
+  },
+  { when: [['unprotected']], unless: ['condition'], articleIds: ['emergency-contraception'] },
+  { when: [['iud']], articleIds: ['iud-bleeding', 'choosing-contraception'] },
+  {
+    when: [['contraception']],
+    articleIds: ['choosing-contraception', 'hormonal-contraception', 'missed-pills', 'pain-relief'],
+  },
+  { when: [['medicine'], ['dose']], articleIds: ['pain-relief'] },
+  {
+    when: [['condition'], ['diagnosis']],
+    // prettier-ignore
+    articleIds: [
+      'do-i-have-a-condition', 'endometriosis', 'pcos', 'fibroids', 'stis', 'pmdd', 'perimenopause',
+      'unusual-discharge', 'peeing-often', 'toxic-shock',
+    ],
+  },
+  {
+    when: [['sex']],
+    articleIds: ['could-i-be-pregnant', 'pelvic-pain', 'spotting', 'sex-drive', 'fertile-window'],
+  },
+  { when: [['longBleeding']], articleIds: ['long-periods'] },
+  {
+    when: [['heavyBleeding']],
+    unless: ['exercise', 'loggedOnDay'],
+    articleIds: ['heavy-periods', 'tender-breasts', 'clots'],
+  },
+];
