@@ -1,5 +1,5 @@
 /** Runs the steps of a release build that need neither Xcode nor the Android SDK. */
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -30,12 +30,14 @@ const HOST = 'tidewren.example';
 const scratch = mkdtempSync(join(tmpdir(), 'tidewren-phone-'));
 
 /** Metro's cache follows TMPDIR, so it is removed with the rest. */
-const run = (program: string, args: string[]) =>
-  execFileSync(program, args, {
-    env: { ...process.env, TIDEWREN_HOST: HOST, TMPDIR: scratch },
-    encoding: 'utf8',
-    stdio: 'pipe',
-  });
+function run(program: string, args: string[]) {
+  const env = { ...process.env, TIDEWREN_HOST: HOST, TMPDIR: scratch };
+  const { error, status, stdout, stderr } = spawnSync(program, args, { env, encoding: 'utf8' });
+  if (status !== 0) {
+    throw error ?? new Error(`${program} ${args.join(' ')} failed:\n${stdout}${stderr}`);
+  }
+  return stdout;
+}
 
 const reactNative = (...args: string[]) => run('node_modules/.bin/react-native', args);
 
@@ -59,7 +61,14 @@ function checkAutolinking(platform: Platform) {
 
 function checkCodegen(platform: Platform) {
   const folder = join(scratch, `codegen-${platform}`);
-  const log = reactNative('codegen', `--platform=${platform}`, `--outputPath=${folder}`);
+  // `react-native codegen` does the same, but leaves part of its output in node_modules.
+  const log = run(process.execPath, [
+    'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+    `--path=${process.cwd()}`,
+    `--targetPlatform=${platform}`,
+    `--outputPath=${folder}`,
+    '--forceOutputPath',
+  ]);
   const files = readdirSync(folder, { recursive: true, encoding: 'utf8' });
   if (!files.some(file => file.includes(codegenConfig.name))) {
     throw new Error(`Codegen wrote no ${codegenConfig.name} for ${platform}:\n${log}`);
