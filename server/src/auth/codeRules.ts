@@ -2,8 +2,8 @@ import type { ErrorCode } from '@tidewren/core';
 import { ApiError } from '../apiError';
 import { HOUR, MINUTE } from '../time';
 
-/** No 0, 1, I, L or O, which are taken for each other. */
-export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+/** No 0, 1 or L, which are easily misread, and no vowels, so that a code never spells a word. */
+export const CODE_ALPHABET = '23456789BCDFGHJKMNPQRSTVWXZ';
 export const CODE_MINUTES = 15;
 
 const TRIES_PER_CODE = 5;

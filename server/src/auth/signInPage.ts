@@ -73,7 +73,7 @@ export const SIGN_IN_PAGE = `<!doctype html>
     <h1>Nearly there</h1>
     <p>Open the app to sign in as <strong id="email"></strong></p>
     <a id="open">Open Tidewren</a>
-    <p>Not on your phone? Type this in the app:</p>
+    <p>Or type this code on your phone:</p>
     <p id="code"></p>
     <small>It works once, for ${CODE_MINUTES} minutes.</small>
   </section>

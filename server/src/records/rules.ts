@@ -1,4 +1,4 @@
-import { addEntries, logEntriesSchema, mergeLogEdit, NO_ENTRIES } from '@tidewren/core';
+import { addMissingEntries, logEntriesSchema, mergeLogEdit, NO_ENTRIES } from '@tidewren/core';
 import type { ChatMessage, DailyLog, LogWrite } from '@tidewren/core';
 import { ApiError, invalidField } from '../apiError';
 
@@ -19,22 +19,10 @@ export function applyLogWrite(stored: DailyLog, { base, ...edited }: LogWrite): 
   return { ...edited, ...entries, id: stored.id };
 }
 
-/** An import only adds. A stored value wins, and so does one that adding would take past its limit. */
-export function addImportedLog(stored: DailyLog, imported: DailyLog): DailyLog {
-  const joined = addEntries(stored, imported);
-  const ifItFits = <Field extends keyof typeof joined>(field: Field) =>
-    logEntriesSchema.shape[field].safeParse(joined[field]).success ? joined[field] : stored[field];
-  return {
-    ...stored,
-    ...joined,
-    flow: stored.flow ?? imported.flow,
-    stress: stored.stress ?? imported.stress,
-    contraception: ifItFits('contraception'),
-    exercise: ifItFits('exercise'),
-    meals: ifItFits('meals'),
-    note: ifItFits('note'),
-  };
-}
+export const addImportedLog = (stored: DailyLog, imported: DailyLog): DailyLog => ({
+  ...stored,
+  ...addMissingEntries(stored, imported),
+});
 
 /** A copy sent before the user confirmed must not offer the same entries a second time. */
 export const reopensProposal = (stored: ChatMessage, sent: ChatMessage): boolean =>
