@@ -3,6 +3,7 @@ export * from './account/exportFile';
 export * from './api';
 export * from './articles';
 export * from './catalog/lifestyle';
+export * from './catalog/searchSymptoms';
 export * from './catalog/symptomNouns';
 export * from './catalog/symptoms';
 export * from './chat/context';

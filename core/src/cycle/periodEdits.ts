@@ -1,7 +1,14 @@
 import { addDays, daysBetween, type Day } from '../days';
 import { isPeriodFlow, type Flow } from '../records/dailyLog';
 import type { Period, PeriodDates } from '../records/period';
-import { findOverlap, latestPeriod, periodExtent, periodOn, type CycleHistory } from './periods';
+import {
+  findOverlap,
+  lastHeldDay,
+  latestPeriod,
+  periodExtent,
+  periodOn,
+  type CycleHistory,
+} from './periods';
 
 /** Bleeding days with at most this many dry days between them belong to one period. */
 const LONGEST_GAP_IN_PERIOD = 2;
@@ -80,4 +87,10 @@ export function offerForFlow(
   }
   const typical = typicalPeriodFrom(day, history);
   return { kind: 'start', dates: findOverlap(typical, history.periods) ? oneDay : typical };
+}
+
+/** The period as still going today, even when it is past the day on which it would auto-close. */
+export function keepOpen<P extends PeriodDates>(period: P, today: Day): P {
+  const reopened = { ...period, endDate: null };
+  return today > lastHeldDay(reopened) ? { ...reopened, stillBleedingOn: today } : reopened;
 }
