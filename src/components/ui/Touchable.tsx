@@ -1,0 +1,33 @@
+import { Pressable, StyleSheet } from 'react-native';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { TOUCH_SIZE } from '../../theme';
+
+interface Props extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: it has a label and a role, fits a thumb, and shows a press. */
+export function Touchable({ label, role = 'button', disabled, style, ...props }: Props) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.75, transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,9 @@
+import { useContext, type Context } from 'react';
+
+export function useRequiredContext<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error('A component was rendered outside the provider that it needs.');
+  }
+  return value;
+}

@@ -1,0 +1,33 @@
+export const common = {
+  appName: 'Tidewren',
+  disclaimer:
+    'Tidewren is a wellness app. It does not diagnose, treat, cure or prevent disease. In an emergency, call your local emergency services.',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  save: 'Save',
+  undo: 'Undo',
+  notNow: 'Not now',
+  tryAgain: 'Try again',
+  hideMessage: 'Hide message',
+  increase: 'Increase: {{label}}',
+  decrease: 'Decrease: {{label}}',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  minutes: '{{count}} min',
+  cycleDay: 'Cycle day {{day}}',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  tabs: { Today: 'Today', Calendar: 'Calendar', Chat: 'Chat', Insights: 'Insights' },
+  crashed: {
+    title: 'Something went wrong',
+    message: 'Your entries are still on this phone. Try again, or close and reopen the app.',
+  },
+  unreadable: {
+    title: "Couldn't open your entries",
+    readFailed: 'Nothing was deleted. Check that your phone has free space, then try again.',
+    newerFormat: 'They were saved by a newer version of Tidewren. Update the app to open them.',
+  },
+};

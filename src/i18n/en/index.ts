@@ -1,0 +1,21 @@
+import { auth } from './auth';
+import { calendar } from './calendar';
+import { catalog } from './catalog';
+import { common } from './common';
+import { estimate } from './estimate';
+import { log } from './log';
+import { onboarding } from './onboarding';
+import { periods } from './periods';
+import { today } from './today';
+
+export const en = {
+  auth,
+  calendar,
+  catalog,
+  common,
+  estimate,
+  log,
+  onboarding,
+  periods,
+  today,
+};
