@@ -32,9 +32,13 @@ module.exports = {
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpScreenTests.ts'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: transformOnly([...NODE_MODULES, ...APP_MODULES]),
     },
-    nodeProject('e2e', ['<rootDir>/e2e/**/*.test.ts']),
+    {
+      ...nodeProject('e2e', ['<rootDir>/e2e/**/*.test.ts']),
+      globalSetup: '<rootDir>/e2e/support/globalSetup.ts',
+    },
   ],
 };

@@ -1,0 +1,38 @@
+import { emailRequestSchema } from '@tidewren/core';
+import { createSmtpMailer } from '../server/src/auth/mailer';
+import { buildServer } from '../server/src/buildServer';
+import { openDatabase } from '../server/src/db/database';
+import { readSettings } from '../server/src/settings';
+import { prepareDatabase } from './database';
+import { codeWithoutMail } from './logins/seedAccount';
+import { startMailCatcher } from './mailCatcher';
+
+const MAILS_SHOWN = 5;
+
+/** The real server on the dev database, with a mail catcher and two routes for the workbench. */
+export async function startDevServer() {
+  const databaseUrl = await prepareDatabase('tidewren_dev');
+  const mail = await startMailCatcher();
+  const settings = readSettings({
+    MAIL_FROM: 'Tidewren <hello@tidewren.test>',
+    PUBLIC_URL: `http://localhost:${process.env.PORT ?? 3000}`,
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: mail.url,
+  });
+  const database = openDatabase(databaseUrl);
+  const server = buildServer({
+    settings,
+    database,
+    mailer: createSmtpMailer(settings),
+    apple: null,
+  });
+
+  server.get('/dev/mails', () => mail.mails.slice(-MAILS_SHOWN).reverse());
+  server.post('/dev/sign-in-code', { schema: { body: emailRequestSchema } }, ({ body }) =>
+    codeWithoutMail(database, body.email),
+  );
+
+  const url = await server.listen({ host: settings.host, port: settings.port });
+  return { url, database, mailUrl: mail.url };
+}

@@ -1,0 +1,33 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createClock } from '../../../src/services/clock';
+import { firstWeekdayIn } from '../../../src/services/phone/firstWeekday';
+import { createStandIns } from '../../standIns';
+import { recordingLinks } from '../../standIns/links';
+import { browserFiles } from './browserFiles';
+import { browserKeychain } from './browserKeychain';
+import { faultyBackend } from './faultyBackend';
+import type { LaunchOptions } from './launchOptions';
+
+function browserLocale() {
+  const { region = 'US' } = new Intl.Locale(navigator.language).maximize();
+  return { languageTag: navigator.language, region, firstWeekday: firstWeekdayIn(region) };
+}
+
+/** The in-memory phone, with the browser doing what it can for real. */
+export function createBrowserPhone({ now, link }: LaunchOptions) {
+  const clockShift = now ? new Date(now).getTime() - Date.now() : 0;
+  const faults = { offline: false, slow: false, failing: false, tokenExpired: false };
+  return {
+    ...createStandIns(),
+    faults,
+    backend: faultyBackend(faults),
+    clock: createClock(() => new Date(Date.now() + clockShift)),
+    files: browserFiles,
+    keychain: browserKeychain,
+    links: recordingLinks(link),
+    locale: browserLocale(),
+    storage: createAsyncStorage('tidewren'),
+  };
+}
+
+export type BrowserPhone = ReturnType<typeof createBrowserPhone>;

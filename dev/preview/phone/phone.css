@@ -1,0 +1,13 @@
+@import '../fonts.css';
+
+body {
+  margin: 0;
+  overflow: hidden;
+}
+main {
+  display: flex;
+  height: 100vh;
+}
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,15 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import type { MainRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Main = createNativeStackNavigator<MainRoutes>();
+
+export function MainNavigator() {
+  return (
+    <Main.Navigator screenOptions={{ headerShown: false }}>
+      <Main.Screen name="Tabs" component={TabNavigator} />
+      <Main.Screen name="Settings" component={SettingsScreen} />
+    </Main.Navigator>
+  );
+}

@@ -1,0 +1,29 @@
+import { isOldEnough, minimumAge, yearOf } from '@tidewren/core';
+import { useState } from 'react';
+import { useSession, useToday } from '../../hooks/useStores';
+import { AgeRegionScreen, type AgeAndRegion } from './AgeRegionScreen';
+import { OnboardingScreen } from './OnboardingScreen';
+
+/** The answers stay on the phone until the last step, so a blocked user's are never sent. */
+export function SignUpFlow({ onTooYoung }: { onTooYoung(minimumAge: number): void }) {
+  const thisYear = yearOf(useToday());
+  const abandonSignUp = useSession(session => session.abandonSignUp);
+  const [person, setPerson] = useState<AgeAndRegion>();
+  const [hasPassed, setPassed] = useState(false);
+
+  function checkAge(answers: AgeAndRegion) {
+    if (isOldEnough(answers, thisYear)) {
+      setPerson(answers);
+      setPassed(true);
+    } else {
+      onTooYoung(minimumAge(answers.region));
+      void abandonSignUp();
+    }
+  }
+
+  return person && hasPassed ? (
+    <OnboardingScreen person={person} onBack={() => setPassed(false)} />
+  ) : (
+    <AgeRegionScreen initial={person} onSubmit={checkAge} onBack={abandonSignUp} />
+  );
+}

@@ -1,0 +1,104 @@
+import { typicalPeriodFrom, type Day, type Period } from '@tidewren/core';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { DayPicker } from '../../components/calendar/DayPicker';
+import {
+  Button,
+  ErrorText,
+  IconButton,
+  ListCard,
+  OptionTiles,
+  Sheet,
+  SheetTitle,
+  SwitchRow,
+  Text,
+  useOpenSheet,
+  useSheet,
+} from '../../components/ui';
+import { useDates } from '../../hooks/useDates';
+import { useOverview } from '../../hooks/useOverview';
+import { useToday } from '../../hooks/useStores';
+import { newPeriod } from './ownPeriod';
+import { usePeriodForm, type PeriodEdge } from './usePeriodForm';
+
+interface Props {
+  period: Period;
+  /** The date that the first tap on the calendar sets. */
+  picking?: PeriodEdge;
+}
+
+/** Adds, corrects or deletes a period. */
+export function PeriodSheet({ period, picking = 'start' }: Props) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const today = useToday();
+  const { close } = useSheet();
+  const form = usePeriodForm(period, picking);
+  const { startDate, endDate, cycleLeftOut, source } = form.draft;
+  const title = t(form.isNew ? 'periods.add' : 'periods.edit');
+
+  return (
+    <Sheet
+      tall
+      title={title}
+      header={
+        <SheetTitle title={title} subtitle={t(`periods.pick.${form.picking}`)} onClose={close}>
+          {!form.isNew && (
+            <IconButton glyph={Trash} label={t('periods.delete')} onPress={form.remove} />
+          )}
+        </SheetTitle>
+      }
+      footer={
+        <>
+          {form.problem && <ErrorText>{t(`periods.problems.${form.problem.kind}`)}</ErrorText>}
+          <Button label={t('common.save')} onPress={form.save} />
+        </>
+      }
+    >
+      <OptionTiles<PeriodEdge>
+        label={t('periods.dates')}
+        chosen={form.picking}
+        onChoose={form.setPicking}
+        options={[
+          { value: 'start', label: t('periods.start', { day: dates.short(startDate) }) },
+          {
+            value: 'end',
+            label: endDate ? t('periods.end', { day: dates.short(endDate) }) : t('periods.noEnd'),
+          },
+        ]}
+      />
+      <DayPicker chosen={{ first: startDate, last: endDate ?? today }} onPick={form.pickDay} />
+      {form.isLatest ? (
+        <ListCard>
+          <SwitchRow
+            label={t('periods.ongoing')}
+            value={endDate === null}
+            onChange={isOngoing => form.change({ endDate: isOngoing ? null : today })}
+          />
+        </ListCard>
+      ) : (
+        <ListCard>
+          <SwitchRow
+            label={t('periods.leaveOut')}
+            hint={t('periods.leaveOutHint')}
+            value={Boolean(cycleLeftOut)}
+            onChange={isLeftOut => form.change({ cycleLeftOut: isLeftOut })}
+          />
+        </ListCard>
+      )}
+      {source === 'health' && (
+        <Text variant="caption" color="muted">
+          {t('periods.fromHealth')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+/** Opens the editor on a new period of the typical length, from today unless told otherwise. */
+export function useAddPeriod() {
+  const openSheet = useOpenSheet();
+  const { history } = useOverview();
+  return (start: Day = history.today) =>
+    openSheet(<PeriodSheet period={newPeriod(typicalPeriodFrom(start, history))} />);
+}

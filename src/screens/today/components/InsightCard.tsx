@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { phaseInsight, suggestedQuestions } from '@tidewren/core';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { Card, Chip, Icon, Row, Text } from '../../../components/ui';
+import { useOverview } from '../../../hooks/useOverview';
+
+const QUESTIONS_SHOWN = 3;
+
+/** What is typical for this user in this phase, and questions that lead on to Chat. */
+export function InsightCard() {
+  const navigation = useNavigation();
+  const overview = useOverview();
+  const { title, text } = phaseInsight(overview);
+  const questions = suggestedQuestions(overview).slice(0, QUESTIONS_SHOWN);
+
+  return (
+    <Card>
+      <Row>
+        <Icon glyph={Sparkles} color="brand" />
+        <Text weight="bold" color="brand" role="heading">
+          {title}
+        </Text>
+      </Row>
+      <Text>{text}</Text>
+      <Row wrap>
+        {questions.map(question => (
+          <Chip
+            key={question}
+            label={question}
+            glyph={MessageCircle}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Chat', params: { question } })}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
