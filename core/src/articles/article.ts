@@ -11,7 +11,7 @@ export interface Article {
   tips: string[];
   /** When to see someone, in one sentence. */
   seekCare?: string;
-  /** Ways people ask about this, for search: 6-10 everyday phrasings, slang and brands included. */
+  /** Ways people ask about this, for search: everyday phrasings and key words, slang included. */
   askedAs: string[];
   /** The symptoms that this is the best or second-best article for. */
   symptomIds: SymptomId[];

@@ -132,6 +132,8 @@ export const CONTRACEPTION_ARTICLES: Article[] = [
       'birth control side effects',
       'withdrawal bleed',
       'do antibiotics affect the pill',
+      'does the pill cause weight gain',
+      'does the pill affect mood',
     ],
     symptomIds: [],
     phases: [],

@@ -3,6 +3,28 @@ import { SOURCES } from '../sources';
 
 export const CYCLE_ARTICLES: Article[] = [
   {
+    id: 'cycle-phases',
+    title: 'The phases of a cycle',
+    summary:
+      'A cycle runs from the first day of one period to the day before the next. Rising and falling hormones take it through four phases.',
+    tips: [
+      'Your period comes first. In the follicular phase after it, an egg ripens and the lining of your womb builds up.',
+      'The egg is released in the ovulatory phase. The luteal phase follows, and lasts until your next period.',
+    ],
+    askedAs: [
+      'what are the four phases',
+      'what are the phases',
+      'how does the menstrual cycle work',
+      'what is a cycle',
+      'stages of the cycle',
+      'what do my hormones do through the month',
+    ],
+    symptomIds: [],
+    phases: [],
+    needsReminder: true,
+    source: SOURCES.menstrualCycle,
+  },
+  {
     id: 'phase-menstrual',
     title: 'The menstrual phase',
     summary:
@@ -68,6 +90,7 @@ export const CYCLE_ARTICLES: Article[] = [
       'how do I know if I am ovulating',
       'what happens mid cycle',
       'when is the egg released',
+      'ovulation test',
     ],
     symptomIds: [],
     phases: ['ovulatory'],
@@ -119,6 +142,10 @@ export const CYCLE_ARTICLES: Article[] = [
       'is my cycle too short',
       'is my cycle too long',
       'my period was lighter or shorter than usual',
+      'why is my period so light',
+      'why was my period so short',
+      'how long does a period last',
+      'how long is a usual cycle',
     ],
     symptomIds: [],
     phases: [],

@@ -23,6 +23,8 @@ export const PAIN_ARTICLES: Article[] = [
       'how to stop cramping',
       'does a hot water bottle help',
       'dysmenorrhea',
+      'stomach pain',
+      'belly ache',
     ],
     symptomIds: ['cramps'],
     phases: ['menstrual'],

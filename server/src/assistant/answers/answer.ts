@@ -37,6 +37,8 @@ export function fromToday(day: Day, today: Day): string {
   return NEAR_DAYS[distance] ?? (distance > 0 ? `in ${days}` : `${days} ago`);
 }
 
+export const LATELY = 'in the past two weeks';
+
 export const NO_CONTEXT =
   "I can't see your history right now, so I can't answer that. Today and Calendar have your dates and logs.";
 

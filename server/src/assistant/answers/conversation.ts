@@ -33,7 +33,7 @@ export const CONVERSATION = {
     "I can't do that from Chat, but you can in **Settings**, which opens from Today. It has reminders, the app lock, pausing or hiding estimates, import, export and deleting your account.",
   ),
   privacy: saying(
-    "Your logs and this chat are kept in your account on Tidewren's server, and no other user can see them. To answer, I get your messages as written, your cycle facts and recent logs, but not your email or notes. You can clear this chat, and lock the app in Settings.",
+    "Your logs and this chat are kept in your account on Tidewren's server, and no other user can see them. Someone who can open your phone or your email could, so you may want the app lock in Settings, or to clear this chat. To answer, I get your messages, cycle facts and recent logs, but not your email or notes.",
   ),
 } satisfies Record<string, Answerer>;
 

@@ -26,11 +26,10 @@ function summaryFor({ summary }: Article, { says }: Question): string {
     : summary.replace(/^Yes, (.)/, (_, initial: string) => initial.toUpperCase());
 }
 
-/** The tips that share most words with the question come first. */
-function tipsFor({ tips, title }: Article, { message }: Question): string[] {
-  const asked = termsOf(message).filter(term => !termsOf(`${title} period`).includes(term));
-  const shared = (tip: string) => termsOf(tip).filter(term => asked.includes(term)).length;
-  return tips.toSorted((a, b) => shared(b) - shared(a));
+/** How many of the question's words a sentence holds, beyond those in the article's title. */
+function closeness(text: string, { title }: Article, { message }: Question): number {
+  const [general, own] = [termsOf(`${title} before a period`), termsOf(text)];
+  return termsOf(message).filter(term => own.includes(term) && !general.includes(term)).length;
 }
 
 function wordForWord(article: Article, question: Question, facts: Facts): string {
@@ -53,7 +52,8 @@ function fittedToQuestion(article: Article, question: Question, facts: Facts): s
   const { says, isFollowUp } = question;
   const { seekCare } = article;
   const summary = summaryFor(article, question);
-  const tips = tipsFor(article, question);
+  const fit = (text = '') => closeness(text, article, question);
+  const tips = article.tips.toSorted((a, b) => fit(b) - fit(a));
   const remark = !isFollowUp && personalRemark(article, question, facts);
   const isAboutSymptom = article.symptomIds.length > 0;
 
@@ -70,6 +70,9 @@ function fittedToQuestion(article: Article, question: Question, facts: Facts): s
   }
   if ((says('help') && isAboutSymptom) || (isFollowUp && !says('why') && !says('regular'))) {
     return paragraphs('Here is what can help:', bullets(tips), remark, seekCare);
+  }
+  if (fit(tips[0]) > fit(summary) && !says('why') && !isAboutSymptom) {
+    return paragraphs(tips[0], summary, remark, seekCare);
   }
   const opening = isAboutSymptom && says('why') ? [remark, summary] : [summary, remark];
   return paragraphs(...opening, bullets(tips.slice(0, TIPS_BESIDE_SUMMARY)), seekCare);

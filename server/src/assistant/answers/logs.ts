@@ -4,9 +4,8 @@ import type { SymptomCategory, SymptomId } from '@tidewren/core';
 import { firstRecentDay, type Facts } from '../facts';
 import type { DayRange } from '../questions/namedDays';
 import type { LogField, Question } from '../questions/readQuestion';
-import { asPlainText, bullets, NO_CONTEXT, onDay, onDays, paragraphs } from './answer';
+import { asPlainText, bullets, LATELY, NO_CONTEXT, onDay, onDays, paragraphs } from './answer';
 import type { Answerer } from './answer';
-import { symptomHistory } from './patterns';
 
 type Log = Facts['recentLogs'][number];
 
@@ -18,7 +17,7 @@ interface Loggable {
 
 const MOST_SYMPTOMS = 4;
 const STRESS_LEVELS = ['none', 'low', 'medium', 'high'];
-const LATELY = `in the last ${RECENT_DAYS} days`;
+
 const ONLY_RECENT = `I can only see the last ${RECENT_DAYS} days of your logs. Calendar has the rest.`;
 
 export const LIFESTYLE = {
@@ -42,6 +41,8 @@ function loggablesOf(field: LogField): Loggable[] {
   switch (field) {
     case 'mood':
     case 'sleep':
+    case 'energy':
+    case 'skin':
       return symptomsIn(field);
     case 'sex':
       return [symptom('sex_protected'), symptom('sex_unprotected')];
@@ -109,7 +110,7 @@ export const loggedLately = withLogs(({ logs, when, days }, { field }) => {
     const entries = logs.flatMap(listEntries);
     return entries.length > 0
       ? paragraphs(`Here is what you logged ${when}:`, bullets(entries))
-      : `I don't see any entries ${when}. Tell me how the day went and I can add some.`;
+      : `You didn't log anything that I can see ${when}. Tell me how the day went and I can add some.`;
   }
   if (field) {
     const counted = tally(loggablesOf(field), logs);
@@ -144,7 +145,7 @@ export const lastLogged = withLogs(({ logs, when, days }, question, facts) => {
   if (!latest) {
     return sentences(
       `I don't see ${id ? symptomNoun(id) : `anything about ${field}`} in your logs ${when}.`,
-      !days && ((id && symptomHistory(id, facts)) ?? 'Calendar goes further back.'),
+      !days && "That's as far back as I can see, but Calendar has the rest.",
     );
   }
   const nouns = spellList(things.filter(({ isIn }) => isIn(latest)).map(({ noun }) => noun));

@@ -1,11 +1,11 @@
 import { beforePeriods, CYCLE_PHASES, isEvent, isTypical, phaseDaysName } from '@tidewren/core';
-import { RECENT_DAYS, sentences, spellList, symptomNoun, TOO_LITTLE_HISTORY } from '@tidewren/core';
-import { typicalBeforePeriod, typicalIn, typicalInPhaseSentence } from '@tidewren/core';
+import { sentences, spellCount, spellList, symptomNoun, TOO_LITTLE_HISTORY } from '@tidewren/core';
+import { SYMPTOMS, typicalBeforePeriod, typicalIn, typicalInPhaseSentence } from '@tidewren/core';
 import type { CyclePhase, SymptomCount, SymptomCounts, SymptomId } from '@tidewren/core';
 import type { Facts } from '../facts';
 import { articleForSymptom } from '../guidance/search';
-import type { Stretch } from '../questions/readQuestion';
-import { bullets, paragraphs, whyNoCycle, type Answerer } from './answer';
+import type { LogField, Stretch } from '../questions/readQuestion';
+import { bullets, LATELY, paragraphs, whyNoCycle, type Answerer } from './answer';
 
 const MOST_SYMPTOMS = 3;
 
@@ -47,7 +47,7 @@ function describeCount(
 function recentCount(id: SymptomId, { recentLogs }: Facts): string | undefined {
   const days = recentLogs.filter(log => log.symptomIds.includes(id)).length;
   return days > 0
-    ? `You logged ${symptomNoun(id)} on **${days}** of the last ${RECENT_DAYS} days.`
+    ? `You logged ${symptomNoun(id)} on **${spellCount(days, 'day')}** ${LATELY}.`
     : undefined;
 }
 
@@ -61,13 +61,13 @@ export function symptomHistory(id: SymptomId, facts: Facts, stretch?: Stretch): 
 }
 
 export function typicalBeforePeriods(counts: SymptomCounts): string {
-  const symptoms = typicalBeforePeriod(counts).slice(0, MOST_SYMPTOMS);
-  const listed = symptoms.map(
-    ({ id, periodsPreceded }) =>
-      `${symptomNoun(id)} (${periodsPreceded} of ${counts.cycleCount} periods)`,
-  );
-  return listed.length > 0
-    ? `In the five days before a period, you tend to log ${spellList(listed)}.`
+  const symptoms = typicalBeforePeriod(counts);
+  const [first] = symptoms;
+  const nouns = symptoms
+    .filter(({ periodsPreceded }) => periodsPreceded === first?.periodsPreceded)
+    .map(({ id }) => symptomNoun(id));
+  return first
+    ? `You logged ${spellList(nouns)} ${beforePeriods(first, counts)}.`
     : 'Nothing stands out in your logs for the five days before a period.';
 }
 
@@ -86,9 +86,17 @@ function allPatterns(counts: SymptomCounts, facts: Facts, stretch?: Stretch): st
     : `No symptom stands out in your last ${counts.cycleCount} cycles. Patterns show best when you log on most days.`;
 }
 
-export const pattern: Answerer = ({ symptoms, stretch }, facts) => {
+/** For "when do I have most energy?": the user's own symptoms of that sort, most logged first. */
+const loggedOfCategory = (field: LogField | undefined, { counts }: Facts): SymptomId[] =>
+  (counts?.symptoms ?? [])
+    .map(({ id }) => id)
+    .filter(id => SYMPTOMS.some(symptom => symptom.id === id && symptom.category === field));
+
+export const pattern: Answerer = ({ symptoms, field, stretch }, facts) => {
   const { counts, estimate } = facts;
-  const ids = symptoms.filter(id => !isEvent(id)).slice(0, MOST_SYMPTOMS);
+  const ids = (symptoms.length > 0 ? symptoms : loggedOfCategory(field, facts))
+    .filter(id => !isEvent(id))
+    .slice(0, MOST_SYMPTOMS);
   const [articleId] = ids.flatMap(id => articleForSymptom(id)?.id ?? []);
   if (!counts) {
     const reason = estimate ? TOO_LITTLE_HISTORY : whyNoCycle(facts);

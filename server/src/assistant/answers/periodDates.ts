@@ -3,7 +3,7 @@ import { sentences, spellCount, spellDay, spellRange } from '@tidewren/core';
 import type { Day, Estimate } from '@tidewren/core';
 import type { Facts } from '../facts';
 import type { DayRange } from '../questions/namedDays';
-import { bullets, fromToday, onDays, paragraphs, whyNoCycle, withEstimate } from './answer';
+import { bullets, fromToday, onDay, paragraphs, whyNoCycle, withEstimate } from './answer';
 import type { Answerer } from './answer';
 
 export const CYCLES_AHEAD = 12;
@@ -63,17 +63,17 @@ function periodOnDays(days: DayRange, estimate: Estimate, today: Day): string {
   );
 
   const dates = `**${spellRange(nearest.first, nearest.last)}**`;
-  const when = onDays(days, today);
-  const caution =
-    nearest.first > estimate.nextPeriodStart ? LESS_SURE : 'It can shift by a few days.';
+  const isOneDay = days.first === days.last;
+  const when = isOneDay ? onDay(days.first, today) : `during ${spellRange(days.first, days.last)}`;
+  const cyclesAhead = Math.max(coming.indexOf(nearest) + 1, 1);
+  const caution = cyclesAhead > 1 ? LESS_SURE : 'It can shift by a few days.';
   if (gapTo(nearest) === 0) {
-    const share =
-      days.first < nearest.first || days.last > nearest.last ? 'for part of the time ' : '';
-    return `You may well be on your period ${share}${when}: one is estimated for ${dates}. ${caution}`;
+    return `You may well have your period ${when}: one is estimated for ${dates}. ${caution}`;
   }
-  return gapTo(nearest) <= marginOf(estimate)
-    ? `It could go either way ${when}: a period is estimated for ${dates}, which is close. ${caution}`
-    : `You probably won't be on your period ${when}: the nearest one is estimated for ${dates}. ${caution}`;
+  // The errors of successive cycles add up, but partly cancel out.
+  return gapTo(nearest) <= marginOf(estimate) * Math.sqrt(cyclesAhead)
+    ? `You might have your period ${when}: one is estimated for ${dates}, which is close. ${caution}`
+    : `You probably won't have your period ${when}: the nearest is estimated for ${dates}. ${caution}`;
 }
 
 export const nextPeriod = withEstimate((estimate, { days, says }, facts) => {

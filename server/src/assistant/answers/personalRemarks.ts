@@ -1,9 +1,10 @@
-import { addDays, CYCLE_PHASES, isEvent, RECENT_DAYS, sentences, spellList } from '@tidewren/core';
+import { addDays, CYCLE_PHASES, isEvent, sentences, spellList } from '@tidewren/core';
 import { symptomNoun, TOO_LITTLE_HISTORY, typicalInPhaseSentence } from '@tidewren/core';
 import type { Article, SymptomId } from '@tidewren/core';
 import type { Facts } from '../facts';
 import { articleForSymptom } from '../guidance/search';
 import type { Question } from '../questions/readQuestion';
+import { LATELY } from './answer';
 import { ownCycleLengths } from './lengths';
 import { LIFESTYLE, tally } from './logs';
 import { symptomHistory, typicalBeforePeriods } from './patterns';
@@ -35,7 +36,7 @@ const aboutWorkouts: Remark = facts => {
   const [exercise] = tally([LIFESTYLE.exercise], facts.recentLogs);
   const symptom = feltJustNow(CALL_FOR_REST, facts);
   return sentences(
-    exercise && `In the last ${RECENT_DAYS} days you logged ${exercise}.`,
+    exercise && `You logged ${exercise} ${LATELY}.`,
     symptom && `With ${symptomNoun(symptom)} in your latest logs, something gentle may suit you.`,
   );
 };
@@ -51,9 +52,7 @@ const aboutFood: Remark = facts => {
 
 const aboutStressAndTravel: Remark = ({ recentLogs, isKnown }) => {
   const counted = spellList(tally([LIFESTYLE.stress, LIFESTYLE.travel], recentLogs));
-  return (
-    isKnown && `In the last ${RECENT_DAYS} days you logged ${counted || 'no stress or travel'}.`
-  );
+  return isKnown && `You logged ${counted || 'no stress or travel'} ${LATELY}.`;
 };
 
 /** Never the opposite: "you are not late" would reassure from the calendar. */

@@ -15,3 +15,7 @@ export const STOP_WORDS = new Set(
   when where whether which while who why will with wondering worried worry would yeah yes yesterday
   yet you your`.split(/\s+/),
 );
+
+/** Words that nearly any question here can hold. They help to rank, but prove no match alone. */
+export const EVERYDAY_WORDS = `period cycle phase body blood day date week month year time morning night
+  before after next last first start end stop long short early change school work two`;

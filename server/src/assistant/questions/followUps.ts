@@ -1,15 +1,19 @@
-import { ARTICLES, findArticle, findWarningSign } from '@tidewren/core';
+import { ARTICLES, CYCLE_PHASES, findArticle, findWarningSign } from '@tidewren/core';
 import type { Article, ChatRequest, Day } from '@tidewren/core';
 import { mentionedSymptoms } from '../entries';
 import { articleForSymptom, termsOf } from '../guidance/search';
 import { namedDays } from './namedDays';
 import { readQuestion, type Question } from './readQuestion';
 import { SMALL_TALK, type Kind } from './rules';
+import { readConcepts, type Concept } from './vocabulary';
 
 export type History = NonNullable<ChatRequest['history']>;
 
 /** With more words of its own than this, a message has moved on to something else. */
 const MOST_TERMS_IN_FOLLOW_UP = 2;
+
+const LEANING: Concept[] = ['refersBack', 'pushesBack', 'care', 'ownFertileDays'];
+const GUIDANCE: Concept[] = ['help', 'care', 'why', 'regular', 'meaning'];
 
 const KINDS_ABOUT_LOGS: (Kind | undefined)[] = [
   'pillLogged',
@@ -19,6 +23,15 @@ const KINDS_ABOUT_LOGS: (Kind | undefined)[] = [
 ];
 
 const isSmallTalk = ({ kind }: Question) => SMALL_TALK.some(other => other === kind);
+
+const hasTopic = ({ kind, article }: Question) => Boolean(kind ?? article);
+
+const asksForGuidance = ({ says }: Question) => GUIDANCE.some(says);
+
+const leansBack = (question: Question) =>
+  LEANING.some(question.says) ||
+  asksForGuidance(question) ||
+  termsOf(question.message).length === 0;
 
 const quotedArticle = (reply: string): Article | undefined =>
   ARTICLES.find(({ summary, tips }) => [summary, ...tips].some(text => reply.includes(text)));
@@ -34,8 +47,11 @@ function previousQuestion(history: History, today: Day): Question | undefined {
 /** "What helps with that?" after a reply that gave an article or named a symptom. */
 function aboutLastReply(own: Question, history: History): Question {
   const reply = history.findLast(({ role }) => role === 'assistant')?.text ?? '';
+  const phase = own.says('meaning') ? CYCLE_PHASES.find(readConcepts(reply)) : undefined;
   const article =
-    quotedArticle(reply) ?? mentionedSymptoms(reply).map(articleForSymptom).find(Boolean);
+    quotedArticle(reply) ??
+    findArticle(`phase-${phase}`) ??
+    mentionedSymptoms(reply).map(articleForSymptom).find(Boolean);
   return { ...own, article, isFollowUp: true, isSensitive: own.isSensitive || article?.verbatim };
 }
 
@@ -62,47 +78,59 @@ function afterSensitiveArticle(previous: Question, own: Question, today: Day): Q
   if (own.kind === 'fertileWindow' && previous.article?.needsReminder) {
     return { ...own, kind: undefined, article: findArticle('fertile-window') };
   }
-  const hasTopic = own.kind ?? own.article;
-  const staysOnIt = own.says('pushesBack') ? !own.article?.verbatim : !hasTopic;
+  const staysOnIt = own.says('pushesBack')
+    ? !own.article?.verbatim
+    : !hasTopic(own) && (own.says('personal') || leansBack(own));
   return staysOnIt ? askAgain(previous, own, today) : own;
 }
 
-/** Reads a message in the light of the conversation before it. */
-export function understand(message: string, history: History, today: Day): Question {
-  const own = readQuestion(message, today);
-  const { says } = own;
-  const asksForGuidance = says('help') || says('care') || says('why') || says('regular');
-  const leansBack = says('refersBack') || says('pushesBack');
-  const mayFollow = leansBack || (asksForGuidance && !own.article) || own.kind === 'fertileWindow';
-  if (!mayFollow || own.isPressing || isSmallTalk(own)) {
-    return own;
-  }
+/** "What about cramps?" after a count of headaches, or "should I see a doctor?" after advice. */
+function borrowsQuestion(previous: Question, own: Question): boolean {
+  const isAboutLogs = previous.kind === 'pattern' || previous.kind === 'lastLogged';
+  return own.symptoms.length > 0
+    ? isAboutLogs && !asksForGuidance(own)
+    : own.says('care') && Boolean(previous.article);
+}
 
-  const previous = previousQuestion(history, today);
-  if (previous?.isSensitive && previous.article) {
-    return afterSensitiveArticle(previous, own, today);
-  }
-  if (own.kind || termsOf(message).length > MOST_TERMS_IN_FOLLOW_UP) {
-    return own;
-  }
-  if (own.article) {
-    const takesSubject = previous?.kind === 'pattern' || previous?.kind === 'lastLogged';
-    const swapsSubject = takesSubject && !asksForGuidance && own.symptoms.length > 0;
-    const asksWhenToGo = says('care') && own.symptoms.length === 0 && previous?.article;
-    return previous && (swapsSubject || asksWhenToGo) ? askAgain(previous, own, today) : own;
-  }
-  if (previous?.kind === 'lateness') {
+/** A message with no topic of its own, after a question about the user's dates or logs. */
+function afterOwnFacts(previous: Question, own: Question, history: History, today: Day): Question {
+  const { kind } = previous;
+  if (kind === 'lateness') {
     return {
       ...askAgain(previous, own, today),
       kind: undefined,
       article: findArticle('late-period'),
     };
   }
-  if (says('regular') && (previous?.kind === 'cycleLength' || previous?.kind === 'periodLength')) {
+  if (own.says('regular') && (kind === 'cycleLength' || kind === 'periodLength')) {
     return { ...own, kind: 'normalCycle' };
   }
-  const canRepeat = previous?.article || (previous?.kind && !asksForGuidance);
-  return canRepeat ? askAgain(previous, own, today) : aboutLastReply(own, history);
+  if (kind === 'nextPeriod' && (own.says('doubtsIt') || own.says('why'))) {
+    return { ...own, kind: 'accuracy' };
+  }
+  return asksForGuidance(own) ? aboutLastReply(own, history) : askAgain(previous, own, today);
+}
+
+/** Reads a message in the light of the conversation before it. */
+export function understand(message: string, history: History, today: Day): Question {
+  const own = readQuestion(message, today);
+  if (own.isPressing || isSmallTalk(own) || (hasTopic(own) && !LEANING.some(own.says))) {
+    return own;
+  }
+  const previous = previousQuestion(history, today);
+  if (previous?.isSensitive && previous.article) {
+    return afterSensitiveArticle(previous, own, today);
+  }
+  if (own.kind || !leansBack(own) || termsOf(message).length > MOST_TERMS_IN_FOLLOW_UP) {
+    return own;
+  }
+  if (own.article) {
+    return previous && borrowsQuestion(previous, own) ? askAgain(previous, own, today) : own;
+  }
+  if (previous?.kind) {
+    return afterOwnFacts(previous, own, history, today);
+  }
+  return previous?.article ? askAgain(previous, own, today) : aboutLastReply(own, history);
 }
 
 /** Whether any of these messages is one that a model may neither answer nor build on. */

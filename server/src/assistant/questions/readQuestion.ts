@@ -4,7 +4,7 @@ import { mentionedSymptoms } from '../entries';
 import { searchArticles } from '../guidance/search';
 import { namedDays, type DayRange } from './namedDays';
 import { ARTICLE_RULES, firstRule, HARMLESS_KINDS, KIND_RULES } from './rules';
-import { SENSITIVE_SUBJECTS, SMALL_TALK, type Kind } from './rules';
+import { LOOSE_KIND_RULES, SENSITIVE_SUBJECTS, SMALL_TALK, type Kind } from './rules';
 import { readConcepts, type Says } from './vocabulary';
 
 const STRETCHES = ['beforePeriod', ...CYCLE_PHASES] as const;
@@ -17,6 +17,8 @@ const LOG_FIELDS = [
   'sex',
   'mood',
   'sleep',
+  'energy',
+  'skin',
 ] as const;
 
 export type Stretch = (typeof STRETCHES)[number];
@@ -60,18 +62,24 @@ function findTopic(message: string, says: Says, symptoms: SymptomId[]): Topic {
   const hits = searchArticles(message, symptoms);
   const relevant = hits.filter(hit => hit.isRelevant).map(hit => hit.article);
   if (subject) {
-    const ranked = [...hits.map(hit => hit.article.id), ...subject.articleIds];
+    const ranked = [...relevant.map(({ id }) => id), ...subject.articleIds];
     const [article] = ranked.filter(id => subject.articleIds.includes(id)).map(findArticle);
     return { article, isSensitive: true };
   }
   if (symptoms.length > 0 && symptoms.every(isWelcome) && !says('sleep')) {
     return { kind: 'pattern' };
   }
-  if (relevant.length > 0) {
-    return { article: relevant[0], isSensitive: relevant[0]?.verbatim };
-  }
+
+  // "Food for the luteal phase" is about food.
+  const isLifestyle = says('meals') || says('exercise');
+  const article = relevant.find(({ id }) => !(isLifestyle && id.startsWith('phase-')));
   // A weak match is no answer, but it is reason enough to keep the message from the model.
-  return { kind: SMALL_TALK.find(says), isSensitive: hits[0]?.article.verbatim };
+  const isSensitive = article?.verbatim || hits[0]?.article.verbatim || says('isPregnant');
+  if (article) {
+    return { article, isSensitive };
+  }
+  const looseKind = firstRule(LOOSE_KIND_RULES, says)?.kind ?? SMALL_TALK.find(says);
+  return looseKind ? { kind: looseKind } : { isSensitive };
 }
 
 /** Reads one message by itself, with no regard to the conversation. */

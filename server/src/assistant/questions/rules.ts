@@ -70,6 +70,8 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
   { articleId: 'supplements', when: [['supplement']] },
   { articleId: 'toxic-shock', when: [['insertedProduct', 'leftIn']] },
   { articleId: 'product-wear-time', when: [['insertedProduct', 'wearTime']] },
+  { articleId: 'usual-cycle', when: [['statedLength', 'regular']], unless: ['pregnancy', 'sex'] },
+  { articleId: 'perimenopause', when: [['midlife', 'uneven']], unless: ['pregnancy', 'sex'] },
   { articleId: 'teen-cycles', when: [['teen', 'uneven']], unless: ['condition', 'sex'] },
 ];
 
@@ -98,6 +100,14 @@ export const KIND_RULES = [
   { kind: 'abilities', when: [['abilities']] },
 ] as const satisfies (Rule & { kind: string })[];
 
+/** Wide readings, tried when neither a rule above nor an article fits. */
+export const LOOSE_KIND_RULES: (Rule & { kind: Kind })[] = [
+  { kind: 'lastPeriod', when: [['myPeriod', 'timing', 'past']], unless: ['why'] },
+  { kind: 'nextPeriod', when: [['myPeriod', 'timing']], unless: ['why', 'menstrual', 'help'] },
+  { kind: 'lately', when: [['myLogs']], unless: ['why', 'help'] },
+  { kind: 'phase', when: [['myCycle', 'now']] },
+];
+
 /** These count only when the message holds nothing else to answer. */
 export const SMALL_TALK = ['thanks', 'greeting', 'goodbye', 'assent'] as const satisfies Concept[];
 
@@ -119,6 +129,7 @@ export const HARMLESS_KINDS: Kind[] = [
 export const SENSITIVE_SUBJECTS: (Rule & { articleIds: string[] })[] = [
   {
     when: [['pregnancy'], ['reassurance']],
+    unless: ['isPregnant'],
     articleIds: [
       'could-i-be-pregnant',
       'positive-test',
@@ -130,9 +141,10 @@ export const SENSITIVE_SUBJECTS: (Rule & { articleIds: string[] })[] = [
   { when: [['unprotected']], unless: ['condition'], articleIds: ['emergency-contraception'] },
   { when: [['iud']], articleIds: ['iud-bleeding', 'choosing-contraception'] },
   {
-    when: [['contraception']],
-    articleIds: ['choosing-contraception', 'hormonal-contraception', 'missed-pills', 'pain-relief'],
+    when: [['hormonalMethod']],
+    articleIds: ['hormonal-contraception', 'choosing-contraception', 'missed-pills', 'pain-relief'],
   },
+  { when: [['contraception']], articleIds: ['choosing-contraception'] },
   { when: [['medicine'], ['dose']], articleIds: ['pain-relief'] },
   {
     when: [['condition'], ['diagnosis']],

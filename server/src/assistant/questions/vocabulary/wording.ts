@@ -12,7 +12,8 @@ export const WORDING = {
   helpingVerb: `am|is|are|was|were|do|does|did|can|could|will|would|should|shall|may|might|have|has`,
   opening: `<stop>|<pause>, @opening and|but|so|also|okay|hey|hi|like|well|wait`,
   asking: `@opening what|when|why|how|which|where|who|hows|whens|wheres|whys,
-    @helpingVerb i|we|you, @opening @helpingVerb it|this|that|my|there|today|these, @opening is|are|does|can,
+    @helpingVerb i|we|you, @opening @helpingVerb it|this|that|my|there|today|these, @opening is|are|does|can|do,
+    is it|that|this, what|when|why|how|where @helpingVerb, why <stop>,
     how do|to|long|much|many|often|come, what help|to|should|can, any tips|ideas|advice|suggestions,
     tell|show|give|remind|help me, explain|wonder|advice, want|need|like to know, need help|tips`,
 
@@ -20,6 +21,7 @@ export const WORDING = {
   health: `@bleed|cycle|blood|body|hormone|hormones|pain|hurt|ache|sore|symptom|feel|felt|health|healthy,
     vagina|vulva|womb|uterus|ovary|cervix|breast|skin|belly|tummy|stomach|doctor|normal|weight|smear|pap`,
   why: `why|whys|cause|reason, how come`,
+  meaning: `what does that|it|this mean, what is that, explain that|it, tell me more`,
   help: `help|helps|remedy|remedies|relieve|ease|soothe|cure|fix|tips|advice|suggestions|ideas|prevent,
     get rid, deal|cope with, go away, feel|sleep better, what can|should|do|could i do|try, what to do,
     how do|can|to i? stop|reduce|manage|treat|avoid|handle|cope|calm|beat, what works, anything i can do,
@@ -36,6 +38,8 @@ export const WORDING = {
   pushesBack: `<stop> okay|yeah|yes|no? <pause>? but|so|even, what if, does that|this mean, though,
     are you sure, yes or no, right <stop>, chance|chances|odds|likely|unlikely|risk|risky|safe,
     am|be i? fine|okay|alright|good`,
+  personal: `i|me|my|we|us|you|your|he`,
+  doubtsIt: `are you sure, how do you know, <stop> really <stop>, is that right|accurate|correct`,
   theOneAfter: `one|period|ones after, after that|next, next #2-6|few|couple, following one|period,
     upcoming|future periods`,
 
