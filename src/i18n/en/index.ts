@@ -1,6 +1,7 @@
 import { auth } from './auth';
 import { calendar } from './calendar';
 import { catalog } from './catalog';
+import { chat } from './chat';
 import { common } from './common';
 import { estimate } from './estimate';
 import { log } from './log';
@@ -12,6 +13,7 @@ export const en = {
   auth,
   calendar,
   catalog,
+  chat,
   common,
   estimate,
   log,
