@@ -59,7 +59,10 @@ function isInRange(value: number, range: string): boolean {
   return value >= Number(min) && value <= Number(max);
 }
 
-export function indexLexicon(lexicon: Lexicon<string>): LexiconIndex {
+export function indexLexicon(
+  lexicon: Lexicon<string>,
+  realWords?: ReadonlySet<string>,
+): LexiconIndex {
   const source = Object.values(lexicon).join();
   const known = new Set(source.split(/[\s,|?!]+/));
   const ranges = [...new Set(source.match(/#[\d.-]+/g))];
@@ -72,7 +75,8 @@ export function indexLexicon(lexicon: Lexicon<string>): LexiconIndex {
       return [word, ...ranges.filter(range => isInRange(value, range))];
     }
     const forms = withBaseForms(word);
-    return forms.some(form => known.has(form)) ? forms : correctionsOf(word).flatMap(withBaseForms);
+    const isSpelledRight = realWords?.has(word) || forms.some(form => known.has(form));
+    return isSpelledRight ? forms : correctionsOf(word).flatMap(withBaseForms);
   }
 
   return { phrasesByOpening: groupByOpening(lexicon), readingsOf };

@@ -110,13 +110,17 @@ function gatherSpans(places: Place[]): Map<string, Span[]> {
   return spansByMatch;
 }
 
-/** Makes a reader for one lexicon. The lexicon is indexed on the first call, not at start-up. */
+/**
+ * Makes a reader for one lexicon. The lexicon is indexed on the first call, not at start-up.
+ * None of `realWords` is taken for a typo.
+ */
 export function createPhraseFinder<Name extends string>(
   lexicon: Lexicon<Name>,
+  realWords?: ReadonlySet<string>,
 ): (text: string) => SpansOf<Name> {
   let index: LexiconIndex | undefined;
   return text => {
-    index ??= indexLexicon(lexicon);
+    index ??= indexLexicon(lexicon, realWords);
     const places = findPlaces([STOP, ...splitWords(text), STOP], index);
     const spans = gatherSpans(places);
     return name => spans.get(`@${name}`) ?? [];

@@ -119,6 +119,7 @@ export const CONTRACEPTION_ARTICLES: Article[] = [
     tips: [
       'Ask a pharmacist or your prescriber before you stop, switch, skip a break or add another medicine.',
       'After stopping, periods can take months to settle, but pregnancy is possible right away.',
+      'No method works every time, so take a pregnancy test if a bleed that you expected does not come.',
     ],
     seekCare:
       'See a doctor or nurse if side effects bother you, and get emergency help for chest pain, breathlessness or one swollen, painful leg.',

@@ -49,6 +49,15 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
   },
   { articleId: 'safe-days', when: [['unprotected', 'planning']], unless: ['past', 'pregnancy'] },
   { articleId: 'iud-bleeding', when: [['iud', 'late']] },
+  {
+    articleId: 'hormonal-contraception',
+    when: [
+      ['hormonalMethod', 'late'],
+      ['hormonalMethod', 'nextPeriod'],
+    ],
+    unless: ['pregnancy', 'sex', 'missedPill'],
+  },
+  { articleId: 'spotting', when: [['bleedingAfterSex']] },
   { articleId: 'missed-periods', when: [['late', 'forMonths']], unless: ['condition'] },
   {
     articleId: 'stress-and-travel',

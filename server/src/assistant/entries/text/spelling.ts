@@ -14,7 +14,7 @@ const wordsOfRarity = (...rarities: number[]) =>
     DIALECTS.flatMap(dialect => rarities.flatMap(rarity => wordlist[`${dialect}/${rarity}`] ?? [])),
   );
 
-const REAL_WORDS = wordsOfRarity(10, 20, 35, 40, 50);
+export const REAL_WORDS = wordsOfRarity(10, 20, 35, 40, 50);
 /** More often a slip than meant, as "tiered" is for "tired", but never two words run together. */
 const RARE_WORDS = wordsOfRarity(55, 60, 70);
 

@@ -1,4 +1,5 @@
 import { createPhraseFinder } from '@tidewren/core';
+import { REAL_WORDS } from '../../entries/text/spelling';
 import { OWN_CYCLE } from './ownCycle';
 import { SENSITIVE } from './sensitive';
 import { WORDING } from './wording';
@@ -11,7 +12,7 @@ export type Concept = keyof typeof VOCABULARY;
 /** Whether the message holds a phrase of this list. */
 export type Says = (concept: Concept) => boolean;
 
-const findPhrases = createPhraseFinder<Concept>(VOCABULARY);
+const findPhrases = createPhraseFinder<Concept>(VOCABULARY, REAL_WORDS);
 
 export function readConcepts(message: string): Says {
   const spansOf = findPhrases(message);

@@ -29,6 +29,7 @@ export const SENSITIVE = {
     skip|need|ditch condom|protection`,
   condomFailed: `condom|rubber|protection .. broke|broken|break|split|rip|tore|torn|burst|pop|slip|fail|hole|off,
     broken|split|ripped|torn condom`,
+  bleedingAfterSex: `bleed|bled|blood|spotting|spotted .. after|during .. sex`,
   planning: `can|could|should i|we|he, when can|is, okay|fine|alright to|if, do i|we need`,
   safeDay: `safe|safest|safer|unsafe|risky|infertile|green day|time|period|window|week|zone|today|now|tonight,
     am|are|is|was|were i|we|today|tonight|tomorrow safe, i|we am|are|be safe, low|lowest|less|least chance|risk|fertile,

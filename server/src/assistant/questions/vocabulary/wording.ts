@@ -4,10 +4,8 @@ export const WORDING = {
     probably|please|currently|literally|very|maybe|possibly|finally|the|a|an, kind of`,
   barrier: `<stop>|<pause>|but|because`,
   denial: `but not`,
-  // Known words, which would otherwise be read as typos of "late", "condom", "yeast" and so on.
-  lookAlike: `later|latte|lately|condo|least|year|contraction|expert|except|cancel|plane|plant,
-    plain|paint|spain|sport|text|chest|weak|stuff|tired|heart|pulse|event|there|their|though,
-    presents|project|prescription|detection|production|concert|concern|conceal|dome|came|come`,
+  // Listed so that they are not read as forms of "import", "iron", "infection" and so on.
+  lookAlike: `important|importance|ironic|irony|ironing|reasonable|protecting|protective|emotional|setting`,
 
   helpingVerb: `am|is|are|was|were|do|does|did|can|could|will|would|should|shall|may|might|have|has`,
   opening: `<stop>|<pause>, @opening and|but|so|also|okay|hey|hi|like|well|wait`,
