@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import type { Services } from '../../src/services';
@@ -18,14 +18,21 @@ const METRICS = {
 export function aPhone() {
   let now = new Date(NOW);
   const server = createFakeBackend(() => now);
+  const standIns = createStandIns();
   return {
-    ...createStandIns(),
+    ...standIns,
     server,
     backend: server.http,
     clock: createClock(() => now),
     /** Takes local time, such as 2027-03-23T00:01. */
     setTime(time: string) {
       now = new Date(time);
+    },
+    /** Leaves the app in the background until then. */
+    async returnAt(time: string) {
+      await act(async () => standIns.lifecycle.setActivity('background'));
+      now = new Date(time);
+      await act(async () => standIns.lifecycle.setActivity('active'));
     },
   };
 }
@@ -34,7 +41,7 @@ export type TestPhone = ReturnType<typeof aPhone>;
 
 /** Launches the app, and waits for its first screen. */
 export async function launchApp(services: Services) {
-  render(
+  await renderAsync(
     <SafeAreaProvider initialMetrics={METRICS}>
       <App services={services} />
     </SafeAreaProvider>,

@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createClock } from '../../../src/services/clock';
 import { firstWeekdayIn } from '../../../src/services/phone/firstWeekday';
 import { createStandIns } from '../../standIns';
+import { scriptedAppleSignIn } from '../../standIns/appleSignIn';
 import { recordingLinks } from '../../standIns/links';
 import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
@@ -20,6 +21,8 @@ export function createBrowserPhone({ now, link }: LaunchOptions) {
   return {
     ...createStandIns(),
     faults,
+    // Only Apple can sign a token, so the server refuses this one.
+    appleSignIn: scriptedAppleSignIn({ identityToken: '-', nonce: '-', authorizationCode: '-' }),
     backend: faultyBackend(faults),
     clock: createClock(() => new Date(Date.now() + clockShift)),
     files: browserFiles,

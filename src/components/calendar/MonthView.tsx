@@ -84,7 +84,7 @@ export function MonthView({ month, lastMonth, onMonthChange, lookOf, onPressDay 
             {week.map((day, column) =>
               day ? (
                 <DayCell
-                  key={column}
+                  key={day}
                   day={day}
                   isToday={day === today}
                   joinsNext={isPeriodDay(day) && isPeriodDay(week[column + 1])}

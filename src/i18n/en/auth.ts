@@ -6,6 +6,7 @@ export const auth = {
   emailInvalid: 'Enter your full email address, like name@example.com.',
   sendLink: 'Email me a sign-in link',
   or: 'or',
+  appleFailed: "Couldn't sign in with Apple. Check your connection, or use your email address.",
   signedOut: {
     expired: 'Please sign in again. Entries that had not synced are kept for when you do.',
     erased: 'Your account and all its data have been deleted.',
@@ -34,7 +35,6 @@ export const auth = {
     code_locked: 'That was too many tries. Send a new link.',
     rate_limited: 'That was too many tries for now. Wait a while, then try again.',
     mail_failed: "We couldn't send the email. Check the address, and try again in a moment.",
-    apple_refused: "Apple couldn't confirm who you are. Try again, or use your email address.",
     unreachable: "Couldn't reach Tidewren. Check your connection and try again.",
     other: 'Something went wrong on our side. Try again in a moment.',
   },

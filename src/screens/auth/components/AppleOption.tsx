@@ -5,7 +5,6 @@ import { ErrorText, Row, Stack, Text } from '../../../components/ui';
 import { useSession } from '../../../hooks/useStores';
 import type { AppleSignIn } from '../../../services/appleSignIn';
 import { themedStyles, useScheme } from '../../../theme';
-import { describeSignInError } from '../signInError';
 
 export function AppleOption({ apple }: { apple: AppleSignIn }) {
   const { t } = useTranslation();
@@ -31,7 +30,7 @@ export function AppleOption({ apple }: { apple: AppleSignIn }) {
         <View style={styles.line} />
       </Row>
       <apple.Button onDarkPage={scheme === 'dark'} onPress={() => signIn.mutate()} />
-      {signIn.error && <ErrorText>{describeSignInError(signIn.error, t)}</ErrorText>}
+      {signIn.error && <ErrorText>{t('auth.appleFailed')}</ErrorText>}
     </Stack>
   );
 }

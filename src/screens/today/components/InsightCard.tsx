@@ -11,6 +11,10 @@ const QUESTIONS_SHOWN = 3;
 export function InsightCard() {
   const navigation = useNavigation();
   const overview = useOverview();
+  if (overview.estimate?.status === 'outOfDate') {
+    // The prompt to add a period already says all that can be said.
+    return null;
+  }
   const { title, text } = phaseInsight(overview);
   const questions = suggestedQuestions(overview).slice(0, QUESTIONS_SHOWN);
 
