@@ -1,4 +1,3 @@
-import { NO_ENTRIES } from '@tidewren/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -7,8 +6,8 @@ import type { Folder } from '../store/disk/folder';
 import { keepSaved } from '../store/disk/persisted';
 import type { Phone } from '../store/phone';
 import type { RecordActions } from '../store/records/actions';
-import { logOn } from '../store/records/records';
 import { createEngine } from './engine';
+import { noticeAnswers, type NoticeAnswers } from './noticeAnswers';
 import type { Notices, SyncNotice } from './notices';
 import type { Replica } from './replica';
 import { createScheduler } from './scheduler';
@@ -26,14 +25,9 @@ interface SyncFacts {
   deletion: 'none' | 'pending';
 }
 
-export interface SyncState extends SyncFacts {
+export interface SyncState extends SyncFacts, NoticeAnswers {
   /** Tries all that is waiting now: the disk, unsent writes, a pull, a deletion. Never rejects. */
   retry(): Promise<void>;
-  /** Gives up the write of a `writeFailing` notice. */
-  discard(noticeId: string): void;
-  /** Answers a `notesTooLong` notice. */
-  keepNote(noticeId: string, choice: 'mine' | 'theirs'): void;
-  dismiss(noticeId: string): void;
 }
 
 interface SyncParts {
@@ -91,33 +85,10 @@ export function startSync({ phone, api, folder, replica, notices, saveLog, onEra
     await scheduler.request();
   }
 
-  function discard(noticeId: string) {
-    const queued = replica.queue.all().find(({ id }) => id === noticeId);
-    if (queued) {
-      replica.finish(queued);
-      void scheduler.request();
-    }
-    notices.remove(noticeId);
-  }
-
-  function keepNote(noticeId: string, choice: 'mine' | 'theirs') {
-    const notice = notices.find(noticeId);
-    if (notice?.kind === 'notesTooLong' && choice === 'mine') {
-      const log = logOn(replica.records.getState(), notice.date) ?? NO_ENTRIES;
-      saveLog(notice.date, { ...log, note: notice.mine }, 'manual', {
-        ...log,
-        note: notice.theirs,
-      });
-    }
-    notices.remove(noticeId);
-  }
-
   const store = createStore<SyncState>(() => ({
     ...facts(),
     retry,
-    discard,
-    keepNote,
-    dismiss: notices.remove,
+    ...noticeAnswers(notices, replica, saveLog),
   }));
 
   function refresh() {
@@ -146,6 +117,10 @@ export function startSync({ phone, api, folder, replica, notices, saveLog, onEra
   const watchers = [
     ...sources.map(source => source.subscribe(refresh)),
     replica.unsent.subscribe((now, before) => now.count > before.count && scheduler.request()),
+    // A discarded write may have held others up.
+    notices.store.subscribe(
+      (now, before) => now.all.length < before.all.length && scheduler.request(),
+    ),
     device.subscribe((now, before) => now.online && !before.online && retry()),
     lifecycle.watch(activity => activity === 'active' && retry()),
     disk.health.subscribe(reportDisk),
