@@ -13,6 +13,7 @@ export * from './IconTile';
 export * from './ListRow';
 export * from './Notice';
 export * from './OptionTiles';
+export * from './RadioRows';
 export * from './Screen';
 export * from './Section';
 export * from './Sheet';

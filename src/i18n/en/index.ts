@@ -7,6 +7,8 @@ import { estimate } from './estimate';
 import { log } from './log';
 import { onboarding } from './onboarding';
 import { periods } from './periods';
+import { settings } from './settings';
+import { sync } from './sync';
 import { today } from './today';
 
 export const en = {
@@ -19,5 +21,7 @@ export const en = {
   log,
   onboarding,
   periods,
+  settings,
+  sync,
   today,
 };

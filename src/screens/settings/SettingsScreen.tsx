@@ -1,15 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Screen, Text } from '../../components/ui';
+import { ListCard, Screen, Section, Stack } from '../../components/ui';
+import { useSync } from '../../hooks/useAccount';
+import { DeletionBanner } from '../sync/DeletionBanner';
+import { AboutSection } from './components/AboutSection';
+import { AccountSection } from './components/AccountSection';
+import { AppearanceSection } from './components/AppearanceSection';
+import { CycleSection } from './components/CycleSection';
+import { EmergencySection } from './components/EmergencySection';
+import { ExportRow } from './components/ExportRow';
+import { LeaveCard } from './components/LeaveCard';
 
 export function SettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(undefined, { keyPrefix: 'settings' });
   const navigation = useNavigation();
+  const deletion = useSync(sync => sync.deletion);
   return (
-    <Screen title={t('today.settings')} onBack={navigation.goBack}>
-      <Text variant="caption" color="muted">
-        {t('common.disclaimer')}
-      </Text>
+    // Deleting starts at the bottom. The new key returns to the top, where its banner is.
+    <Screen key={deletion} title={t('title')} onBack={navigation.goBack}>
+      <DeletionBanner />
+      <Stack gap="xl">
+        <AccountSection />
+        <CycleSection />
+        <AppearanceSection />
+        <Section title={t('sections.data')}>
+          <ListCard>
+            <ExportRow />
+          </ListCard>
+        </Section>
+        <AboutSection />
+        <EmergencySection />
+        <LeaveCard />
+      </Stack>
     </Screen>
   );
 }

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { FadeIn, IconButton, Screen } from '../../components/ui';
+import { FadeIn, IconButton, Row, Screen } from '../../components/ui';
 import { useDates } from '../../hooks/useDates';
 import { useToday } from '../../hooks/useStores';
+import { DeletionBanner } from '../sync/DeletionBanner';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { SyncNotices } from '../sync/SyncNotices';
 import { CycleCard } from './components/CycleCard';
 import { HistoryPrompts } from './components/HistoryPrompts';
 import { InsightCard } from './components/InsightCard';
@@ -22,13 +25,18 @@ export function TodayScreen() {
       eyebrow={dates.full(today)}
       title={t(`today.greeting.${partOfDay}`)}
       action={
-        <IconButton
-          glyph={Settings}
-          label={t('today.settings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <Row gap="xs">
+          <SyncIndicator />
+          <IconButton
+            glyph={Settings}
+            label={t('today.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </Row>
       }
     >
+      <DeletionBanner />
+      <SyncNotices />
       <FadeIn>
         <CycleCard />
       </FadeIn>
