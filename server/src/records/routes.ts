@@ -7,6 +7,7 @@ import {
   syncQuerySchema,
   type BatchReply,
 } from '@tidewren/core';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError } from '../apiError';
 import type { Database } from '../db/database';
@@ -16,54 +17,46 @@ import { clearMessages, putMessage } from './messages';
 import { addPeriods, deletePeriod, putPeriod } from './periods';
 import { checkIdsAgree } from './rules';
 import { readChanges } from './sync';
-import { writeOnce, writerOf } from './writeOnce';
+import { writeOnce, writerOf, type Write } from './writeOnce';
 
 const BATCH_BYTES = 8 * 1024 * 1024;
 
 const params = z.object({ id: idSchema });
+const takesRecord = <Body>(body: Body) => ({ schema: { params, body } });
 
 function addWriteRoutes(api: Api, db: Database) {
-  api.put('/logs/:id', { schema: { params, body: logWriteSchema } }, async request => {
+  const once = <Result>(request: FastifyRequest, apply: (write: Write) => Promise<Result>) =>
+    writeOnce(db, writerOf(request), apply);
+
+  api.put('/logs/:id', takesRecord(logWriteSchema), async request => {
     checkIdsAgree(request.params, request.body);
     return putLog(db, writerOf(request), request.body);
   });
 
-  api.put(
-    '/periods/:id',
-    { schema: { params, body: periodWriteSchema } },
-    async (request, reply) => {
-      checkIdsAgree(request.params, request.body);
-      const period = await writeOnce(db, writerOf(request), write =>
-        putPeriod(write, request.body),
-      );
-      return period ?? reply.status(204).send();
-    },
-  );
+  api.put('/periods/:id', takesRecord(periodWriteSchema), async (request, reply) => {
+    checkIdsAgree(request.params, request.body);
+    const period = await once(request, write => putPeriod(write, request.body));
+    return period ?? reply.status(204).send();
+  });
 
   api.delete('/periods/:id', { schema: { params } }, async (request, reply) => {
-    await writeOnce(db, writerOf(request), write => deletePeriod(write, request.params.id));
+    await once(request, write => deletePeriod(write, request.params.id));
     reply.status(204);
   });
 
-  api.put(
-    '/messages/:id',
-    { schema: { params, body: chatMessageSchema } },
-    async (request, reply) => {
-      checkIdsAgree(request.params, request.body);
-      const message = await writeOnce(db, writerOf(request), write =>
-        putMessage(write, request.body),
-      );
-      return message ?? reply.status(204).send();
-    },
-  );
+  api.put('/messages/:id', takesRecord(chatMessageSchema), async (request, reply) => {
+    checkIdsAgree(request.params, request.body);
+    const message = await once(request, write => putMessage(write, request.body));
+    return message ?? reply.status(204).send();
+  });
 
   api.delete('/messages', async (request, reply) => {
-    await writeOnce(db, writerOf(request), clearMessages);
+    await once(request, clearMessages);
     reply.status(204);
   });
 
   api.post('/batch', { schema: { body: batchRequestSchema }, bodyLimit: BATCH_BYTES }, request =>
-    writeOnce<BatchReply>(db, writerOf(request), async write => ({
+    once<BatchReply>(request, async write => ({
       periods: await addPeriods(write, request.body.periods),
       logs: await addLogs(write, request.body.logs),
     })),
