@@ -15,20 +15,22 @@ export interface Clause {
   joint: Term[];
 }
 
-export function tenseOf({ terms }: Clause): 'past' | 'present' | undefined {
+export type Tense = 'past' | 'present';
+
+export function tenseOf({ terms }: Clause): Tense | undefined {
   // The "can" of "can you log" says nothing about when.
   const verb = textsOf(terms.filter(term => !is(term, 'request'))).find(
     text => PAST_VERBS.has(text) || PRESENT_VERBS.has(text),
   );
   if (verb === undefined) {
-    return undefined;
+    return textsOf(terms).includes('still') && !has(terms, 'day') ? 'present' : undefined;
   }
   return PAST_VERBS.has(verb) ? 'past' : 'present';
 }
 
 /** The first term that is more than an "okay so" or a "my". */
 export const headOf = ({ terms }: Clause): Term | undefined =>
-  terms.find(term => !is(term, 'filler', 'mild', 'strong', 'only', 'again'));
+  terms.find(term => !is(term, 'filler', 'mild', 'strong', 'affirming', 'again'));
 
 export const startsSentence = ({ joint, terms }: Clause): boolean =>
   has(joint, 'stop') || (joint[0] ?? terms[0])?.index === 0;
@@ -58,7 +60,7 @@ function splitAtEveryJoint(terms: Term[]): Clause[] {
   for (const term of terms) {
     const isJoint = is(term, ...JOINTS);
     const opens = opensClause(term, terms[term.index - 1], terms[term.index + 1]);
-    const isBreak = isJoint || (opens && !isOnlyDays(current));
+    const isBreak = isJoint || (opens && headOf(current) && !isOnlyDays(current));
     if (isBreak && current.terms.length > 0) {
       current = { terms: [], joint: [] };
       pieces.push(current);
@@ -91,13 +93,16 @@ function continuesList(left: Clause, right: Clause): boolean {
   if (has(right.terms, 'day') && has(left.terms, 'day')) {
     return false;
   }
-  if (!isAnd && has(left.terms, 'plan')) {
+  if (!isAnd && (has(left.terms, 'plan') || is(headOf(left), 'person'))) {
     return false;
   }
   if (hasVerb(right)) {
     return isAnd && !hasVerb(left) && isContent(head);
   }
-  return isAnd || has(left.terms, 'comma') || !has(right.terms, 'day', 'habit', 'general');
+  const isLongList = has(left.terms, 'comma');
+  return (
+    isAnd || !(has(right.terms, 'habit', 'general') || (has(right.terms, 'day') && !isLongList))
+  );
 }
 
 /** The last clause of a message that ends in a mark has that joint and no terms. */

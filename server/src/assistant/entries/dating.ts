@@ -1,5 +1,5 @@
 import { SYMPTOMS, type Day } from '@tidewren/core';
-import { headOf, tenseOf, type Clause } from './clauses';
+import { headOf, startsSentence, tenseOf, type Clause, type Tense } from './clauses';
 import { findWhens, type When } from './dayPhrases';
 import type { Mention } from './mentions';
 import { has, is, isContent, isUnknown, termsBetween, textsOf } from './terms';
@@ -21,7 +21,7 @@ function belongsToCause(clause: Clause, mention: Mention, when: When): boolean {
   const gap = termsBetween(clause.terms, mention.anchor, when.term);
   const isAside =
     has(gap, 'cause') ||
-    is(gap.at(-1), 'setting') ||
+    ['after', 'before'].includes(textsOf(gap).at(-1) ?? '') ||
     (has(gap, 'setting') && tenseOf(clause) === 'present');
   return (
     isAside &&
@@ -69,11 +69,12 @@ function whenHandedOn(passage: Passage): When | undefined {
 }
 
 /** "and again today", "still there today": more days for what was just said. */
-const repeatsLast = ({ clause: { terms }, mentions }: Passage) =>
+const repeatsLast = ({ clause: { terms }, mentions }: Passage, next: Passage | undefined) =>
   mentions.length === 0 &&
   !terms.some(isContent) &&
   !has(terms, 'negation', 'gone') &&
-  (has(terms, 'again') || !has(terms, 'verb', 'feel', 'self'));
+  (has(terms, 'again') ||
+    (!has(terms, 'verb', 'feel', 'self') && (!next || startsSentence(next.clause))));
 
 /** "I have yoga on Friday" and "flying to Rome on Friday" mean the Friday to come. */
 function liesAhead({ clause, meaning, anchor }: Mention, when: When): boolean {
@@ -126,19 +127,19 @@ export function dateMentions(
     dated.push(...daysOf(mention, when, today).map(day => ({ mention, day })));
 
   let inForce: When | undefined;
+  let tense: Tense | undefined;
   let lastSaid: Mention[] = [];
   passages.forEach((passage, index) => {
     const { clause, whens } = passage;
-    const isNow =
-      tenseOf(clause) === 'present' ||
-      (is(inForce?.term, 'lastNight') && has(clause.terms, 'woke'));
-    if (isNow) {
+    const next = passages[index + 1];
+    tense = tenseOf(clause) ?? (whens.length > 0 ? undefined : tense);
+    if (is(inForce?.term, 'lastNight') && has(clause.terms, 'woke')) {
       inForce = undefined;
     }
-    const borrowed = isNow ? undefined : (inForce ?? whenOfNext(passages[index + 1]));
+    const borrowed = tense === 'present' ? undefined : (inForce ?? whenOfNext(next));
     passage.mentions.forEach(mention => add(mention, ownWhen(passage, mention) ?? borrowed));
 
-    if (repeatsLast(passage)) {
+    if (repeatsLast(passage, next)) {
       whens.forEach(when => lastSaid.forEach(mention => add(mention, when)));
     } else {
       lastSaid = passage.mentions;

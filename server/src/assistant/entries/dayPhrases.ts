@@ -129,7 +129,9 @@ function namesADay(term: Term, previous: Term | undefined, next: Term | undefine
       !is(next, 'preposition', 'setting', 'verb')
     );
   }
-  return is(term, 'day') && !(is(term, 'dayOfMonth') && isUnknown(next));
+  return (
+    is(term, 'day') && !is(previous, 'comparison') && !(is(term, 'dayOfMonth') && isUnknown(next))
+  );
 }
 
 /** The times that a clause names, in the order in which it names them. */

@@ -19,6 +19,7 @@ const REACH = 12;
 
 const MINUTES: Record<keyof typeof DURATION_PHRASES, (numbers: number[]) => number> = {
   minutes: ([minutes = 0]) => minutes,
+  hundredAndMinutes: ([minutes = 0]) => 100 + minutes,
   hours: ([hours = 1]) => hours * 60,
   hoursAndMinutes: numbers => (numbers.at(-2) ?? 1) * 60 + (numbers.at(-1) ?? 0),
   hoursAndAHalf: ([hours = 1]) => hours * 60 + 30,

@@ -31,7 +31,7 @@ function isFelt(terms: Term[], term: Term): boolean {
     .findLast(
       other =>
         is(other, 'feel', 'article') ||
-        !is(other, 'mild', 'strong', 'filler', 'only', 'again', 'day', 'verb', 'negation'),
+        !is(other, 'mild', 'strong', 'filler', 'affirming', 'again', 'day', 'verb', 'negation'),
     );
   const next = terms[term.index + 1];
   // Straight after "I" it is a verb: "I wiped".
@@ -40,7 +40,7 @@ function isFelt(terms: Term[], term: Term): boolean {
     !isVerb &&
     (!lead || is(lead, 'feel', 'self', 'me', 'or', 'request', 'habit', ...JOINTS)) &&
     !isContent(next) &&
-    !is(next, 'article')
+    !is(next, 'article', 'duration')
   );
 }
 

@@ -23,7 +23,7 @@ function isReachedBy(cues: Role[], terms: Term[], term: Term): boolean {
   }
   const gap = termsBetween(terms, cue, term);
   const hasNewSubject = has(gap, 'self') && gap.length > 1 && !has(gap, 'subordinator');
-  if (hasNewSubject || has(gap, 'stop', 'but', 'because', 'and', 'only', 'cause', 'setting')) {
+  if (hasNewSubject || has(gap, 'stop', 'but', 'because', 'and', 'affirming', 'cause', 'setting')) {
     return false;
   }
   if (has(gap, 'or', 'comma')) {
@@ -54,8 +54,11 @@ function isGone(terms: Term[], term: Term): boolean {
     is(next, 'me', 'article', 'pronoun') || (isContent(next) && is(cue, 'preposition'));
   const isPlural = textsOf(gap).some(text => ['are', 'have', 'both'].includes(text));
   const isListed = (other: Term) => isPlural && (is(other, 'and') || isName(other));
-  const isSmall = (other: Term) => is(other, 'verb', 'feel', 'filler', 'strong', 'day', 'pronoun');
-  return !hasObject && gap.every(other => isSmall(other) || isListed(other));
+  const isSmall = (other: Term) =>
+    is(other, 'verb', 'feel', 'filler', 'strong', 'day', 'pronoun', 'self', 'plan', 'cause');
+  // "cramps - none"
+  const isAnswer = gap.length === 1 && is(gap[0], 'comma', 'asks') && !next;
+  return isAnswer || (!hasObject && gap.every(other => isSmall(other) || isListed(other)));
 }
 
 /** Whether the thing that these terms say is said not to be so. */

@@ -90,7 +90,7 @@ function sharedByList(terms: Term[], link: Link, taken: Set<Term>): Link[] {
     // In "swollen ankles and my head hurts", the ankles have words of their own.
     const farSide =
       topic.index < link.topic.index
-        ? terms.slice(0, topic.index).findLast(term => !is(term, 'article'))
+        ? terms.slice(0, topic.index).findLast(term => !is(term, 'article', 'verb'))
         : terms[topic.index + 1];
     const hasOwnWords = isContent(farSide) || is(farSide, 'verb', 'feel', 'preposition');
     return has(gap, 'and', 'or', 'comma') && gap.every(isListed) && !hasOwnWords;

@@ -26,10 +26,7 @@ function stressLevel({ anchor, clause }: Mention): number {
 /** The entries that a message reports, as one proposal a day, oldest first. */
 export function readEntries(message: string, today: Day): ProposedLog[] {
   const { terms, clauses, mentions } = parse(message);
-  const reports = new Set(ownReports(clauses).flatMap(clause => clause.terms));
-  const reported = mentions.filter(
-    mention => !mention.isDenied && mention.terms.every(term => reports.has(term)),
-  );
+  const reported = ownReports(clauses, mentions);
 
   function entryOf(mention: Mention): Omit<ProposedLog, 'date'> | undefined {
     const { kind, id } = mention.meaning;

@@ -1,5 +1,7 @@
-import { headOf, JOINTS, startsSentence, tenseOf, type Clause } from './clauses';
-import { has, is, isContent, isName, textsOf, type Term } from './terms';
+import { headOf, startsSentence, tenseOf, type Clause } from './clauses';
+import type { Mention } from './mentions';
+import { hasOtherSubject, keepsSubject } from './subject';
+import { has, is, textsOf } from './terms';
 import { ROUTINE_VERBS } from './vocabulary/grammar';
 
 /** How a clause is meant. Only a report of the user's own day holds entries. */
@@ -17,47 +19,27 @@ function isQuestion(clause: Clause, next: Clause | undefined): boolean {
   return (
     has(clause.terms, 'question') ||
     (opens && (isAsked || startsSentence(clause))) ||
-    (isAsked && !tellsOfADay(clause) && !has(clause.terms, 'comma') && !tenseOf(clause))
+    (isAsked &&
+      !tellsOfADay(clause) &&
+      !has(clause.terms, 'comma', 'my') &&
+      tenseOf(clause) !== 'past')
   );
-}
-
-const isBodily = (term: Term) =>
-  term.senses.some(
-    ({ meaning, part }) =>
-      (meaning.kind === 'symptom' && part === 'names') ||
-      (meaning.kind === 'period' && part === 'topic'),
-  );
-
-/** "Emma has cramps", "the film was sad": an unknown subject, and a symptom said of it. */
-function hasUnknownSubject({ terms }: Clause): boolean {
-  const verbAt = terms.findIndex(term => is(term, 'thirdPerson'));
-  const lead = terms.slice(0, Math.max(verbAt, 0));
-  const subject = lead.findLast(isContent);
-  const rest = terms.slice(verbAt + 1);
-  const jointAt = rest.findIndex(term => is(term, 'preposition', 'cause', 'setting', ...JOINTS));
-  return (
-    subject !== undefined &&
-    subject.senses.every(({ part }) => part === 'detail') &&
-    !has(lead, 'self', 'feel', 'verb', 'preposition', 'setting', ...JOINTS) &&
-    (jointAt < 0 ? rest : rest.slice(0, jointAt)).some(isBodily)
-  );
-}
-
-/** "the kids are driving me mad", "everyone is getting on my nerves" */
-const involvesUser = ({ terms }: Clause) =>
-  textsOf(terms).includes('me') || textsOf(terms.filter(isName)).includes('my');
-
-function isAboutAnother(clause: Clause): boolean {
-  const subject = headOf({ ...clause, terms: clause.terms.filter(term => !is(term, 'day')) });
-  return (is(subject, 'person') || hasUnknownSubject(clause)) && !involvesUser(clause);
 }
 
 /** "I get cramps every month", but not "cramps every day since Monday". */
-function isHabit({ terms }: Clause): boolean {
+function isHabit(clause: Clause): boolean {
+  const { terms } = clause;
   const [subject, verb = ''] = textsOf(terms);
   const isRoutine = has(terms, 'habit') || (subject === 'i' && ROUTINE_VERBS.has(verb));
-  return isRoutine && !has(terms, 'today', 'yesterday', 'lastNight', 'lastDays', 'since');
+  const isDated =
+    has(terms, 'today', 'yesterday', 'lastNight', 'lastDays', 'since') ||
+    (has(terms, 'day') && tenseOf(clause) === 'past');
+  return isRoutine && !isDated;
 }
+
+/** "exercise reduces cramps", but not "took ibuprofen to ease my cramps". */
+const isClaim = (clause: Clause) =>
+  has(clause.terms, 'claim') && !has(clause.terms, 'day') && tenseOf(clause) !== 'past';
 
 /** "yoga for back pain", typed as if into a search box. */
 function isSearch(clause: Clause): boolean {
@@ -85,14 +67,14 @@ function ownStance(clause: Clause, next: Clause | undefined): Stance | undefined
   if (has(terms, 'plan')) {
     return 'plan';
   }
-  if (has(terms, 'general') || isHabit(clause) || isSearch(clause)) {
+  if (has(terms, 'general') || isHabit(clause) || isClaim(clause) || isSearch(clause)) {
     return 'generality';
   }
-  return isAboutAnother(clause) ? 'otherPerson' : undefined;
+  return hasOtherSubject(clause) ? 'otherPerson' : undefined;
 }
 
 /** Whether a clause with no cue of its own goes on in the stance of the one before. */
-function carriesOn(stance: Stance, clause: Clause): boolean {
+function carriesOn(stance: Stance, clause: Clause, previous: Clause | undefined): boolean {
   const { terms, joint } = clause;
   if (has(joint, 'stop', 'but') || has(terms, 'request')) {
     return false;
@@ -107,20 +89,38 @@ function carriesOn(stance: Stance, clause: Clause): boolean {
       // "show me the days I was bloated"
       return joint.length === 0
         ? tenseOf(clause) === 'past' && !has(terms, 'day')
-        : has(joint, 'and') || !(tellsOfADay(clause) || tenseOf(clause));
+        : !tellsOfADay(clause) && (has(joint, 'and') || !tenseOf(clause));
     case 'plan':
       return !tellsOfADay(clause) && !tenseOf(clause) && !has(joint, 'because', 'comma');
     case 'otherPerson':
-      return !has(terms, 'self', 'my') && !involvesUser(clause) && !is(headOf(clause), 'feel');
+      return previous !== undefined && keepsSubject(clause, previous);
   }
 }
 
-/** The clauses in which users tell of their own day. */
-export function ownReports(clauses: Clause[]): Clause[] {
+function reportsAmong(clauses: Clause[]): Clause[] {
   let stance: Stance = 'report';
   return clauses.filter((clause, index) => {
     stance =
-      ownStance(clause, clauses[index + 1]) ?? (carriesOn(stance, clause) ? stance : 'report');
+      ownStance(clause, clauses[index + 1]) ??
+      (carriesOn(stance, clause, clauses[index - 1]) ? stance : 'report');
     return stance === 'report';
   });
+}
+
+/** "saw the doctor about my acne" */
+function isSubjectMatter({ clause, terms }: Mention): boolean {
+  const start = Math.min(...terms.map(term => term.index));
+  const lead = clause.terms.findLast(term => term.index < start && !is(term, 'article'));
+  return lead !== undefined && textsOf([lead]).join() === 'about';
+}
+
+/** The mentions in which users tell of their own day. */
+export function ownReports(clauses: Clause[], mentions: Mention[]): Mention[] {
+  const reported = new Set(reportsAmong(clauses).flatMap(clause => clause.terms));
+  return mentions.filter(
+    mention =>
+      !mention.isDenied &&
+      !isSubjectMatter(mention) &&
+      mention.terms.every(term => reported.has(term)),
+  );
 }

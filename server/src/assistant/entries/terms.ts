@@ -36,9 +36,9 @@ const MARKS = new Map<string | undefined, Role[]>([
   ['?', ['stop', 'asks']],
 ]);
 
-/** A mark, or an adverb such as "oddly". */
+/** A mark, or an adverb such as "randomly". Shorter ones may be names: "Emily". */
 function rolesOfUnlisted([word]: Word[]): Role[] {
-  return MARKS.get(word?.text) ?? (word?.text.endsWith('ly') ? ['filler'] : []);
+  return MARKS.get(word?.text) ?? (/.{4}ly$/.test(word?.text ?? '') ? ['filler'] : []);
 }
 
 function createPhraseBook(): PhraseBook<Role | Sense> {

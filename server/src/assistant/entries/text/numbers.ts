@@ -40,5 +40,8 @@ export function placeholdersOf(word: string): string[] {
   if (Number.isNaN(Number(word))) {
     return [word.endsWith('th') ? '#th' : '#date'];
   }
+  if (/^\d{4}$/.test(word)) {
+    return ['#', '#year'];
+  }
   return isFeverish(Number(word)) ? ['#', '#fever'] : ['#'];
 }

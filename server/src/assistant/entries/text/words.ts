@@ -1,5 +1,12 @@
 import { stemmer } from 'stemmer';
-import { ENDINGS, HESITATIONS, RESPELLINGS, SPOKEN_ASIDES } from '../vocabulary/shorthand';
+import {
+  AFTER_NAME,
+  BEFORE_NAME,
+  ENDINGS,
+  HESITATIONS,
+  RESPELLINGS,
+  SPOKEN_ASIDES,
+} from '../vocabulary/shorthand';
 import { compoundDigits, placeholdersOf, toDigits } from './numbers';
 
 /** A word or a mark in its plain form, and the place in the message that it came from. */
@@ -7,7 +14,7 @@ interface Token {
   text: string;
   start: number;
   end: number;
-  isPlace?: boolean;
+  isCapitalised?: boolean;
 }
 
 export interface Word extends Token {
@@ -18,10 +25,11 @@ export interface Word extends Token {
 type Speller = (word: string) => string[];
 
 const ISO_DATE = String.raw`\d{4}-\d\d-\d\d`;
+const TEXTING = String.raw`\b(?:2day|2nite|2night|2moro|b4)\b`;
 const NUMBER = String.raw`\d+(?:[./]\d+)*(?:st|nd|rd|th)?`;
 const WORD = String.raw`w/o?(?!\p{L})|\p{L}+(?:['’]\p{L}+)?`;
 const MARK = String.raw`\.{2,3}|[.!?;\n,:&+/()…—–]|(?<= )-|\p{Extended_Pictographic}`;
-const TOKEN = new RegExp([ISO_DATE, NUMBER, WORD, MARK].join('|'), 'giu');
+const TOKEN = new RegExp([ISO_DATE, TEXTING, NUMBER, WORD, MARK].join('|'), 'giu');
 
 function plainForms(written: string, spell: Speller): string[] {
   const respelled = RESPELLINGS.get(written);
@@ -41,18 +49,16 @@ function plainForms(written: string, spell: Speller): string[] {
   return [/\p{Extended_Pictographic}/u.test(word) ? ',' : word];
 }
 
-/** "to Rome" is no typo of "to rode". */
-const looksLikePlace = (written: string, previous = '') =>
-  ['to', 'in', 'from'].includes(previous) &&
-  /^\p{Lu}\p{Ll}/u.test(written) &&
-  !written.endsWith('day');
+const asWritten: Speller = word => [word];
 
 const tokenise = (message: string, spell: Speller): Token[] =>
   [...message.matchAll(TOKEN)].flatMap(({ 0: written, index: start }, index, all) => {
-    const isPlace = looksLikePlace(written, all[index - 1]?.[0]);
-    const speller: Speller = isPlace ? name => [name] : spell;
-    const texts = plainForms(written.toLowerCase().replace('’', "'"), speller);
-    return texts.map(text => ({ text, start, end: start + written.length, isPlace }));
+    const isCapitalised = /^\p{Lu}\p{Ll}/u.test(written) && !written.endsWith('day');
+    const isName =
+      isCapitalised &&
+      (BEFORE_NAME.has(all[index - 1]?.[0] ?? '') || AFTER_NAME.has(all[index + 1]?.[0] ?? ''));
+    const texts = plainForms(written.toLowerCase().replace('’', "'"), isName ? asWritten : spell);
+    return texts.map(text => ({ text, start, end: start + written.length, isCapitalised }));
   });
 
 /** How many tokens from `index` on are a filler: "um", or "you know" before a comma. */
@@ -92,9 +98,8 @@ function withDigits(tokens: Token[]): Token[] {
 
 /** The message in lower case, with shorthand written out, typos mended and numbers as digits. */
 export const toWords = (message: string, spell: Speller): Word[] =>
-  withDigits(withoutFillers(tokenise(message, spell))).map(({ text, start, end, isPlace }) => ({
-    text,
-    start,
-    end,
-    keys: [`=${text}`, stemmer(text), ...(isPlace ? ['#place'] : placeholdersOf(text))],
-  }));
+  withDigits(withoutFillers(tokenise(message, spell))).map(token => {
+    const { text, isCapitalised } = token;
+    const placeholders = [...placeholdersOf(text), ...(isCapitalised ? ['#name'] : [])];
+    return { ...token, keys: [`=${text}`, stemmer(text), ...placeholders] };
+  });

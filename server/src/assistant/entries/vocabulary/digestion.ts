@@ -3,7 +3,7 @@ import { CARBS, CHOCOLATE, FRIED_FOOD, SALTY_FOOD, SWEETS } from './food';
 import { BELLY } from './pain';
 import type { SymptomWordings } from './wording';
 
-const STOOL = 'stool, =motions, poo, poop, bowel movement?, bm, number 2';
+const STOOL = 'stool, motion, poo, poop, bowel movement?, bm, number 2';
 const VOMIT = 'vomit|puke|barf|hurl|spew|vom|chunder';
 
 export const DIGESTION_WORDINGS = {
@@ -26,10 +26,11 @@ export const DIGESTION_WORDINGS = {
   nausea: {
     names: `nausea, nauseous, nauseated, queasy, ${FEEL} sick|sicky|pukey|sickly, pukey, bilious,
       sick to stomach, morning|motion|travel|car|sea sickness, carsick, seasick, retch, gagging,
-      dry heave, green around gills, waves sickness, make|made me sick|gag,
+      dry heave, green around gills, waves sickness, vomit sensation|feeling|feel, make|made me sick|gag,
       going|about|want|need|urge to ${VOMIT}|gag, going|about|want|need|urge to throw up,
       going|about|want to be sick, might|could|may|nearly|almost|${FEEL} ${VOMIT},
       might|could|may|nearly|almost|${FEEL} throw|threw up, might|could|may be sick`,
+    feelings: '=sick',
     pairs: [{ topic: BELLY, detail: 'churn, turn, unsettled, flip, somersault, lurch, rolling' }],
   },
   vomiting: {
@@ -45,11 +46,11 @@ export const DIGESTION_WORDINGS = {
     pairs: [{ topic: STOOL, detail: 'hard, strain, pellet, stuck, sluggish' }],
   },
   diarrhea: {
-    names:
-      'diarrhea, diarrhoea, the =runs|=trots|=shits|=squits|=squirts|=scutters, delhi belly, period =poops|=shits, ${GO}|run straight|right through me',
+    names: `diarrhea, diarrhoea, the =runs|=trots|=shits|=squits|=squirts|=scutters, 
+      delhi belly, period =poops|=shits, ${GO}|run straight|right through me`,
     pairs: [
       { topic: STOOL, detail: 'loose, runny, watery, liquid, explosive' },
-      { topic: BELLY, detail: 'runny, loose' },
+      { topic: BELLY, detail: 'runny, =running, loose' },
     ],
   },
   gas: {
@@ -88,7 +89,7 @@ const CRAVING = `crave, want, need, fancy, desire, yearn, hanker, longing, =pini
   could|would kill|die for, could|would murder|demolish|devour|inhale|smash, in mood for, jonesing,
   dream about|of, ${CANNOT} stop thinking about|of, ${KEEP}|only think about|of, all i can think about, ${CANNOT} get enough, obsessed with,
   want|need|dying|urge to eat, urge|hungry|screaming|begging for, give|get|bring me, gimme,
-  would give|do anything for, calling name|me, would love, would sell soul for, ${FEEL} eating,
+  would give|do anything for, calling name|me, would love, would sell|trade|swap soul|kidney?, ${FEEL} eating,
   must ${HAVE}, reaching for, fantasising|fantasizing about, could go for`;
 
 const cravingFor = (detail: string) => [{ topic: CRAVING, detail }];

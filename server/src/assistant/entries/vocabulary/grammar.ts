@@ -3,7 +3,7 @@ kid|kids|child|children|baby|toddler|teen|teenager|niece|nephew|cousin|aunt|aunt
 gran|granny|nan|grandmother|grandad|grandpa|wife|husband|hubby|partner|boyfriend|girlfriend|fiance|\
 fiancee|ex|friend|friends|mate|buddy|pal|roommate|flatmate|housemate|roomie|coworker|colleague|boss|manager|\
 neighbour|neighbor|classmate|teammate|teacher|coach|doctor|gp|nurse|patient|client|twin|family|dog|\
-puppy|cat|girl|girls|woman|women|guy|people|everyone|everybody|someone|somebody|eldest|youngest`;
+puppy|cat|lady|kitten|student|students|girl|girls|woman|women|guy|people|everyone|everybody|someone|somebody|eldest|youngest`;
 
 const ASKING_VERB =
   'am|is|are|was|were|do|does|did|can|could|should|shall|will|would|have|has|might';
@@ -31,9 +31,10 @@ const SUBJECTS = {
   self: `i, we, me and ${PERSON}, ${PERSON} and i|me`,
   me: 'me, myself, mine, us',
   my: 'my',
-  thirdPerson: 'is, are, was, were, has, had, got, gets, feels, keeps, seems, looks, sounds',
+  thirdPerson:
+    'is, are, was, were, has, had, got, gets, feels, keeps, seem, seems, look, looks, sounds',
   person: `me|best|little|big|older|younger|teenage? ${PERSON}, she, he, her, his, you, your, their,
-    co worker, # year old, other half`,
+    co worker, # year old, little 1, they are all, next to me, other half`,
   theirs: 'her, his, their',
   pronoun: 'it, they, them, that, this, these, those, there, everything, things, both',
 };
@@ -41,7 +42,7 @@ const SUBJECTS = {
 const NEGATIONS = {
   negation: `no, not, never, without, zero, 0, neither, nor, none of, no longer, no more, free of,
     free from, instead of, rather than, skip, skipped, skipping, missed, forgot, forgotten,
-    cancelled, canceled, avoided, bailed on, got rid of, got over, am over, recovered from,
+    cancelled, canceled, avoided, bailed on, got? rid of, goodbye, bye bye?, far from, expected, got over, am over, recovered from,
     nearly, almost, cured, ran|run|running out of`,
   /** Short of a denial, but enough for a lack: "barely any appetite". */
   scarcely: `barely, hardly, scarcely, struggling|struggled|struggle to|with, trouble,
@@ -76,32 +77,47 @@ const STANCES = {
   /** Opens a question only as the first words of a clause. */
   opener: `is, are, does, can, should, would, will, which, who, where,
     am|did|have|has|was|were|had i|you|we|it, has|have|was|were my, do`,
-  supposing: `if, unless, in case, suppose, supposing, imagine, let us say, hypothetically,
+  supposing: `if, unless, in case, suppose, supposing, imagine, let us say, hypothetically, ages|weeks|months|years|while since,
     assuming, pretend, wish, hope, hoping, hopefully, praying, fingers crossed, thought,
-    dreamt|dreamed that? i, worried|scared|afraid that|i|it, in the event`,
+    dreamt|dreamed that? i, worried|scared|afraid that|i|it, scared|afraid|terrified|fear|risk|chance of,
+    worried about getting|having, in the event`,
   plan: `will, going to, about to, plan, plans, planning, planned, intend, want|wants|wanted to,
     need|needs to, have|has to, should, might, may, would, must, ought, supposed to, meant to,
     thinking of|about, considering, expect, expecting, waiting for|on, booked, scheduled,
     aiming, goal, looking forward to, dreading, bracing, ready for, preparing for, signed up,
-    off to, heading, try|trying to avoid|prevent, to avoid|prevent, time to|for, packing for`,
+    off to, heading, try|trying to be|stay|get|feel|eat|do, would love|like to, let us, 
+    want|need more energy|sleep|confidence, want|need better|clear|clearer|good|decent, to avoid|prevent, time to|for, packing for`,
   /** Asks for something other than a new entry. */
   command: `remind, reminder, reminders, delete, remove, undo, erase, unlog, cancel, recommend,
     suggest, give me, search, look up, export, list, show, display, view, pull up, history, chart, graph, trend, trends,
-    stats, summary, summarise, summarize, compare, predict, pattern, patterns, buy, to do :, todo`,
+    stats, by mistake|accident, accidentally logged|added, already logged, thanks|you for logging|adding,
+    not mean to log|add,  count, summary, summarise, summarize, compare, predict, pattern, patterns, buy, to do :, todo`,
   habit: `usually, always, often, sometimes, normally, typically, generally, occasionally, rarely,
     regularly, tend|tends to, used to, prone to, whenever, history of, never get,
     every|each|most month|months|cycle|cycles|time|period|week|day|days|morning|mornings|night,
     most nights|evenings|weeks, times|twice|once week|month, per day|week, daily, monthly,
     mondays|tuesdays|wednesdays|thursdays|fridays|saturdays|sundays|weekends,
     every monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend, i suffer from,
-    when i am|get|have|eat, run|runs in family`,
+    when i am|get|have|eat, when you, as a rule, in general, now and then|again, from time to time,
+    once in while, most time, on weekdays, every year|winter|summer|evening|weekend,
+    every other day|week|month, person who, type|sort|kind person, all my life, naturally, anxious|happy|calm|nervous|sensitive|moody|confident person,
+    by nature,
+    gives|makes|leaves me, triggers, diagnosed, before|during|around|after period|periods|ovulation,
+    run|runs in family`,
+  /** Says what is so in general, unless the clause tells of a day. */
+  claim: `can cause|help|make|be|mean|delay|affect|trigger|lead|worsen|ease|give|reduce|happen|bring,
+    helps, help with, that|to help, is|are good|bad for, reduces, eases, relieves, worsens, improves,
+    affects, delays, prevents, treats, cures, include, includes, lead|leads to, linked|related to,
+    to ease|relieve|stop|reduce|treat|fix|cure|soothe|beat, to get rid of,
+    ok|okay|safe|fine|alright|normal|possible to`,
   /** Talk about a symptom, rather than of having it. */
   general: `i read, read that|about|somewhere|online, reading|learning|talking|talked about,
-    learned|learnt, heard, apparently, supposedly, they say, article, podcast, documentary, essay, writing, researching,
+    learned|learnt, heard, apparently, supposedly, they say, according to, studies, research, internet|google|tiktok|app says|said, article,
+    podcast, documentary, researching, essay|paper|report|thesis on|about,
     video|book|project|presentation|lesson about, info, information, facts, meaning,
-    tips, advice, remedies, remedy, treatment, treatments, ideas, recipe, recipes, that|to help,
-    is|are|be normal|common, is|are|be sign|symptom|symptoms, can cause|help|make|be|mean, causes,
-    helps, help with, is|are good|bad for, would be, difference between, best way|thing,
+    tips, advice, remedies, remedy, treatment, treatments, ideas, recipe, recipes, 
+    is|are|be normal|common, is|are|be sign|symptom|symptoms, causes, dose, dosage, recommended, suggested, prescribed, leaflet, helped with, incoming, entry is|was wrong,
+    would be, difference between, best way|thing,
     ways to, asked|asking|told me? about, favourite, favorite, side effect|effects, vs, versus`,
 };
 
@@ -130,22 +146,26 @@ const SMALL_WORDS = {
     thanks, thank you, ok, okay, yeah, yes, yep, oh, hi, hey, hello, good morning|night, well, right, alright, ugh,
     omg, lol, lmao, haha, tbh, ngl, btw, fyi, wow, yay, phew, sadly, unfortunately, thankfully,
     thank god|goodness, at last, you know, so you know, as usual|always|expected, than usual|normal,
-    for once, for change, for some|no reason, :, myself, anymore, so far, this week, earlier, overnight, 1th thing, morning, afternoon, evening,
+    for once, for change, for some|no reason, :, myself, anymore, so far, lately, this week|time, earlier, overnight, 1th thing, morning, afternoon, evening,
     all|most day|morning|afternoon|evening|week long?, at times, on and off, inside, overall, in total,
     have|got to say|admit, must say|admit, it|thing|problem|news is it|this|that, total, up, out, off, single,
-    not going to lie, do not know why, not sure why, no idea why, guess what, what a, no joke,
+    not going to lie, do not know why, not sure why, no idea why, guess what, what a|an, no joke,
     can|could|will|would|does|did|has|have not stop|stopped|quit|shake|shift|budge|believe,
     can|could not stand|handle|bear|help, can|could not deal|cope with?, can|could not get rid of,
     never been|felt so|this|more, no matter what, no wonder, not only|just, that is why,
     which is why, nothing but|helps|works, need help with, let me see|think, what else, what is it called, what is word, what do you call it, how to say, how do you|i say,
-    what was it, what was i saying, what was i going to say, kindly, cheers, ta, hiya, whatsoever, would say`,
+    what was it, what happened is|was, what i, why i, everything makes me, will not lie,
+    what was i saying, what was i going to say, kindly, cheers, ta, hiya, whatsoever, would say`,
   woke: 'woke|woken up?',
   satOrSun: 'sat, sun',
   article: 'a, an, the, my',
   since: 'ever? since',
   until: 'to, until, through, through to',
   between: 'between',
-  only: 'just, only',
+  /** The day after one of these is only a yardstick: "worse than yesterday". */
+  comparison: 'than|unlike on?, than it|i|they was|were on?, as, compared to|with',
+  /** Ends the reach of a "no". */
+  affirming: 'just, only, merely, no|without|any trouble|problem|problems|difficulty|issues',
   again: 'again, still, too, same, as well, ditto, worse, so do|does|is|are|did',
 };
 
@@ -165,16 +185,18 @@ export const GRAMMAR = {
     add|put|write|save it? to|in notes|diary|journal, journal|diary|notes :, note|jot|write down? that`,
 };
 
-const verbs = (words: string) => new Set(words.split(/\s+/));
+const wordSet = (words: string) => new Set(words.split(/\s+/));
 
-export const PRESENT_VERBS = verbs('am is are have has do does can feel feels keep keeps hurts');
+export const ILL_WORDS = wordSet('ill sick unwell poorly crook bug flu cold covid virus');
+
+export const PRESENT_VERBS = wordSet('am is are have has do does can feel feels keep keeps hurts');
 
 /** After "I", these tell of a routine: "I take the pill at 8". */
-export const ROUTINE_VERBS = verbs(
-  'get go take use eat run walk swim jog cycle play train exercise travel fly',
+export const ROUTINE_VERBS = wordSet(
+  'get go take use eat run walk swim jog cycle play train exercise travel fly cry bloat break',
 );
 
-export const PAST_VERBS = verbs(`was were had did got felt went took kept could woke slept threw
+export const PAST_VERBS = wordSet(`was were had did got felt went took kept could woke slept threw
   ate ran walked swam cycled jogged hiked biked rode danced played lifted worked trained flew drove
   travelled traveled landed came began started arrived showed ended finished stopped noticed cried
   vomited puked tested used forgot missed spent managed made bled ached gave changed passed saw`);

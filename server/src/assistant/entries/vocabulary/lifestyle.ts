@@ -29,7 +29,7 @@ export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
       rollerblade, skateboard, water polo, =sparring, mma, bjj, boxercise, track|cheer practice, cross country`,
   },
   Workout: {
-    names: `workout, work out, exercise, gym, cardio, hiit, =circuits, circuit training, bootcamp,
+    names: `workout, work out, exercise, gym, gymmed, did =skipping, cardio, hiit, =circuits, circuit training, bootcamp,
       boot camp, aerobics, elliptical, cross trainer, stairmaster, =rowing, =rowed, rower, =training,
       =trained, jump|skipping rope, =fitness, pe, tabata`,
   },
@@ -109,7 +109,7 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
 const MEAL = 'breakfast|brunch|lunch|dinner|supper|snack|meal';
 
 export const MEAL_WORDING: Wording = {
-  names: `=ate, =eaten, for ${MEAL}|tea|dessert|pudding, as snack, snack|munch on`,
+  names: `=ate, =eaten, for ${MEAL}|tea|dessert|pudding, ${MEAL} =was, as snack, snack|munch on`,
   pairs: [
     { topic: MEAL, detail: `${FOOD}, :` },
     { topic: '=made, =cooked, =ordered', detail: FOOD },
@@ -126,11 +126,12 @@ export const TRAVEL_WORDING: Wording = {
     time zone, timezone, =landed in|at, red eye, layover, in transit, out town, away for work, airport,
     train|coach|ferry|eurostar|plane up|down|back? to|from|journey|ride, drove|=driving up|down|across,
     drove|=driving for? # hours, # hours drive|train|bus|coach|journey,
-    drove|=driving|went|got to #place, arrived|=am in #place, ${GET}|came? back|home from #place|holiday|vacation|trip`,
+    drove|=driving to #name, arrived|=am in #name, in #name for work|weekend|week|conference,
+    ${GET}|came? back|home from #name|holiday|vacation|trip`,
 };
 
 export const STRESS_WORDING: Wording = {
-  names: `stress, stressy, =overwhelmed, frazzled, under lot|much|loads|huge? pressure, so much pressure, =swamped,
+  names: `stress, stressy, =overwhelmed, =overwhelming me, frazzled, under lot|much|loads|huge? pressure, so much pressure, =swamped,
     burnt|burned out, burnout, at wits|wit end, end tether|rope, stretched thin, overworked,
     tearing|pulling hair out, =pressured, drowning in work|deadlines|homework`,
 };

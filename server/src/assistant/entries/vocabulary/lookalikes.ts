@@ -9,7 +9,7 @@ const EXERCISES = Object.values(EXERCISE_WORDINGS)
 
 /** Wording that holds a word of some entry and means none. Being longer or nearer, it wins. */
 export const LOOKALIKES: Wording = {
-  names: `=tired|sick of, sick and tired of?, sick day|leave|note, off|in sick,
+  names: `=tired|sick of, sick and tired of?, sick day|leave|note, off|in|=am sick,
     happy birthday|anniversary|holidays|christmas|easter|hours|meal|to|with|for|ending,
     happy new year, happy monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend,
     calm down, =sleep tight, keep|stay calm, sad to|that|film|movie|song|news|story|book|ending, that is sad,
@@ -20,7 +20,8 @@ export const LOOKALIKES: Wording = {
     cry|cried laughing,
     cry|cried with laughter, pain in the neck|ass|arse|butt|bum|backside, what a pain|headache,
     is|was such a pain|headache, cramp style, =gas station|bill|price|tank|stove|cooker|leak|money,
-    out of =gas, cabin|baby|hay fever, fever dream|pitch, hungry for, itch to, dream job|house|come,
+    out of =gas, cabin|baby|hay|spring|football|cricket|cup|election|wedding fever,
+    fever dream|pitch, hungry for, itch to, dream job|house|come,
     ${BE}|${COME}|${GO} =back, ${GET} =back from|home|to|in|into, =back again|home|from|to|at,
     =head out|home|off|to|over, =heads up, parking|blind|sweet|soft|hot|good spot,
     run|ran late|errand|into|behind|low|around|bath|meeting, run|ran # minutes|hours late|behind,
@@ -28,7 +29,7 @@ export const LOOKALIKES: Wording = {
     work out why|how|what|when|if|whether|well|fine, it|that|things|everything worked out,
     trial|free|grace|notice|exam|waiting|class|lunch|study|#th|probation|cooling period, period drama|piece,
     period of, period pants|underwear|tracker|app|product|cup|supplies, next period, cash|work|traffic flow,
-    time flew, flew|flying|flown by, travel mug|size|agent|insurance, stress ball|test|fracture,
+    time flew, flew|flying|flown by|through, =be happy|calm|confident, travel mug|size|agent|insurance, stress ball|test|fracture,
     slept in bed|car|tent|hotel|room|spare, iron|vitamin|sleeping|allergy|magnesium pill|tablet,
     covid|blood|driving|maths|math|strep|flu|sti|std|ovulation|lh|opk|urine|smear|drug|eye test,
     test =positive|negative for,  a cold,

@@ -57,7 +57,7 @@ export const MOOD_WORDINGS = {
       jitters, jumpy, =worrying, overthinking, apprehensive, angsty, fretting, =dread, antsy,
       freaking out, bag|bundle nerves, spiralling, spiraling, worried sick, keyed up,
       knot|pit|butterflies in stomach|tummy, worried about everything|nothing`,
-    feelings: '=worried, edgy, tense, paranoid, =nerves',
+    feelings: '=worried, edgy, paranoid, =nerves',
     pairs: [
       { topic: 'mind, =thoughts, brain', detail: 'racing' },
       { topic: 'stomach, tummy', detail: 'in knots' },

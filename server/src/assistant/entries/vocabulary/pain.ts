@@ -1,4 +1,4 @@
-import { BAD, CANNOT, HAVE, TAKE } from './common';
+import { BAD, BE, CANNOT, HAVE, TAKE } from './common';
 import type { SymptomWordings } from './wording';
 
 /** Words that say pain with no body part beside them. */
@@ -15,22 +15,23 @@ const HEADACHE = 'headache, headachy, headachey';
 const MIGRAINE = 'migraine headache|attack?';
 const CRAMPS = `=cramp, =cramps, =cramping, crampy, =got? period|menstrual|pms pain|ache|cramp, cramp|crampy pain, dysmenorrhea,
   dysmenorrhoea, stomachache, tummyache, bellyache`;
-const BACKACHE = 'backache, lumbago, sciatica';
+const BACKACHE = `backache, ${BE} =back pain|ache, lumbago, sciatica`;
 
 export const BELLY = 'stomach, tummy, belly, abdomen, abdominal, tum, gut, insides';
 
-export const BREASTS = 'breast, boob, boobies, tits, titties, nipple, nips, bust, the =girls';
+export const BREASTS = 'breast, boob, boobies, tits, titties, nipple, nips, bbs, bust, the =girls';
 
 export const PAINKILLER = `painkiller, pain killer|relief|reliever|meds|medication|medicine|pill|tablet,
   ibuprofen, ibu, advil, motrin, nurofen, brufen, paracetamol, acetaminophen, tylenol, panadol,
   naproxen, aleve, naprogesic, midol, pamprin, feminax, aspirin, excedrin, anadin, codeine, codamol,
   cocodamol, solpadeine, mefenamic, ponstan, diclofenac, voltaren, voltarol, buscopan, nsaid,
-  anti inflammatory, sumatriptan, triptan, migraleve, calpol, tramadol`;
+  anti inflammatory, sumatriptan, triptan, migraleve, calpol, tramadol, meftal, dolo, crocin,
+  combiflam, panado, myprodol, mybulen, felvin, disprin, ketorolac, rizatriptan, imitrex, analgesic`;
 
 export const PAIN_WORDINGS = {
   cramps: {
     names: CRAMPS,
-    feelings: '=cramped, =camps, =craps',
+    feelings: '=cramped, =camps',
     pairs: [
       { topic: BELLY, detail: `${HURTS}, cramp, spasm` },
       {

@@ -35,7 +35,7 @@ export const PERIOD_WORDINGS: Record<'started' | 'ended', Wording> = {
     pairs: [
       {
         topic: `${PERIOD}, ${BLEEDING}`,
-        detail: `=ended, =end, =finished, =stopped, over, done, gone, went away, wrapped up, no more,
+        detail: `=ended, =end, =finished, =stopped, =got? over, done, gone, went away, wrapped up, no more,
           last|final day, =left, ceased, packed up|bags, goodbye, bye, dried up`,
       },
     ],
@@ -62,7 +62,7 @@ export const FLOW_WORDINGS: Record<Flow, Wording> = {
   },
   medium: {
     pairs: flowThatIs(
-      'medium, moderate, moderately, normal, average, regular, middling, steady, med, is normal',
+      'medium, moderate, moderately, normal, average, regular, =middling, steady, med, is normal',
     ),
   },
   heavy: {

@@ -38,7 +38,8 @@ export const SKIN_WORDINGS = {
   },
   itchy_skin: { names: 'itch, itchy, =scratching, =hives' },
   hair_loss: {
-    names: 'alopecia, hairfall, bald patch|spot?, =shedding, moulting, molting',
+    names: 'alopecia, hairfall, bald patch|spot?',
+    feelings: '=shedding, moulting, molting',
     pairs: [
       {
         topic: 'hair, hairline, ponytail, hairbrush',
@@ -57,14 +58,14 @@ const SWEAT = 'sweat, sweated, sweaty, drenched, soaked, soaking, dripping, clam
 
 export const SLEEP_WORDINGS = {
   slept_well: {
-    names: `well rested, out light, ${WAKE} up? feeling? refreshed|rested, =restful night,
+    names: `well rested, slept straight|right through, out light, ${WAKE} up? feeling? refreshed|rested, =restful night,
       ${GET} solid|full|good 8|9 hours`,
     feelings: '=rested',
     pairs: [
       {
         topic: SLEEP,
         detail: `${GOOD}, well, soundly, sound, solid, solidly, deep, deeply, decent, =restful, fine,
-          peaceful, like baby|log|rock|dream|dead|stone|top, straight|right through, =proper,
+          peaceful, like baby|log|rock|dream|dead|stone|top, =proper,
           through night, uninterrupted, unbroken, refreshing, better, full 8|9 hours?`,
       },
     ],

@@ -27,7 +27,7 @@ export const DAY_PHRASES = {
 
   weekday: `last|past|this? ${WEEKDAY} ${PART_OF_DAY}?, on|last? sat|sun ${PART_OF_DAY}?,
     this past ${WEEKDAY}, ${WEEKDAY} just? gone`,
-  date: `${WEEKDAY}? ${MONTH} #|#th, ${WEEKDAY}? #|#th ${MONTH}, #date,
+  date: `${WEEKDAY}? ${MONTH} #|#th #year?, ${WEEKDAY}? #|#th ${MONTH} #year?, #date,
     ${WEEKDAY} last week, last week on? ${WEEKDAY}`,
   dayOfMonth: `the #th, ${WEEKDAY} #th`,
   weekend: 'the|last|all|this weekend, at|over weekend',
@@ -39,13 +39,14 @@ export const DAY_PHRASES = {
     in #|a|few|couple day|days|week|weeks|month|months, in an hours, upcoming`,
   /** Past, but no day that could be logged. */
   longAgo: `last week|month|year|cycle|time|summer|winter|spring|autumn|fall|christmas,
-    weeks|month|months|year|years|ages|while ago|back, in ${MONTH}, as teen|teenager|kid|child,
+    weeks|month|months|year|years|ages|while ago|back, in ${MONTH}|#year, as teen|teenager|kid|child,
     when i was #|younger|little|pregnant, in the past, the other day|week, growing up`,
 };
 
 export const DURATION_PHRASES = {
   // A round number of "m" under 100 is seldom metres.
   minutes: '# minutes, 5|10|15|20|25|30|35|40|45|50|55|60|75|90 m',
+  hundredAndMinutes: 'hundred and? #? minutes',
   hours: '#|an? hours',
   hoursAndMinutes: '#|an hours and? # minutes|m, #|an hours 10|15|20|30|40|45|50',
   hoursAndAHalf: '#|an? hours and half, # and half hours',

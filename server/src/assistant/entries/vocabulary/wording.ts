@@ -9,7 +9,8 @@ import type { ContraceptionMethod, ExerciseType, Flow, SymptomId } from '@tidewr
  *     threw|throw   either word
  *     up?           a word that may be left out
  *     # #th #date   a number, an ordinal, a date in digits
- *     #place        a word with a capital, after "to", "in" or "from"
+ *     #year         four digits
+ *     #name         a word with a capital, other than a weekday
  *     #fever        a feverish temperature, in Celsius or Fahrenheit
  */
 export type Phrases = string;
