@@ -1,8 +1,9 @@
-import { has, is, isContent, isUnknown, textsOf, type Role, type Term } from './terms';
+import { has, is, isContent, isUnknown, says, type Role, type Term } from './terms';
+import type { Word } from './text/words';
 import { PAST_VERBS, PRESENT_VERBS } from './vocabulary/grammar';
 
-/** From the strongest break to the weakest. */
-export const JOINTS = ['stop', 'but', 'because', 'and', 'comma'] as const satisfies Role[];
+/** Dictation can run on with no joint at all. */
+const LONGEST_CLAUSE = 40;
 
 /** Each of these colours all that follows it, so it opens a clause even with no punctuation. */
 const OPENING_CUES: Role[] = ['question', 'supposing', 'plan', 'command'];
@@ -17,15 +18,18 @@ export interface Clause {
 
 export type Tense = 'past' | 'present';
 
+const isTensed = ({ text }: Word) => PAST_VERBS.has(text) || PRESENT_VERBS.has(text);
+
+/** The tense of the first verb. "still tired" is in the present without one. */
 export function tenseOf({ terms }: Clause): Tense | undefined {
   // The "can" of "can you log" says nothing about when.
-  const verb = textsOf(terms.filter(term => !is(term, 'request'))).find(
-    text => PAST_VERBS.has(text) || PRESENT_VERBS.has(text),
-  );
-  if (verb === undefined) {
-    return textsOf(terms).includes('still') && !has(terms, 'day') ? 'present' : undefined;
+  const verb = terms
+    .find(term => term.words.some(isTensed) && !is(term, 'request'))
+    ?.words.find(isTensed);
+  if (verb) {
+    return PAST_VERBS.has(verb.text) ? 'past' : 'present';
   }
-  return PAST_VERBS.has(verb) ? 'past' : 'present';
+  return says(terms, 'still') && !has(terms, 'day') ? 'present' : undefined;
 }
 
 /** The first term that is more than an "okay so" or a "my". */
@@ -36,7 +40,7 @@ export const startsSentence = ({ joint, terms }: Clause): boolean =>
   has(joint, 'stop') || (joint[0] ?? terms[0])?.index === 0;
 
 /** "and today", "again on Monday" */
-export const isOnlyDays = ({ terms }: Clause): boolean =>
+const isOnlyDays = ({ terms }: Clause): boolean =>
   has(terms, 'day') &&
   terms.every(term => is(term, 'day', 'filler', 'preposition', 'again', 'between', 'strong'));
 
@@ -58,10 +62,10 @@ function splitAtEveryJoint(terms: Term[]): Clause[] {
   let current: Clause = { terms: [], joint: [] };
   const pieces = [current];
   for (const term of terms) {
-    const isJoint = is(term, ...JOINTS);
+    const isJoint = is(term, 'joint');
     const opens = opensClause(term, terms[term.index - 1], terms[term.index + 1]);
     const isBreak = isJoint || (opens && headOf(current) && !isOnlyDays(current));
-    if (isBreak && current.terms.length > 0) {
+    if ((isBreak && current.terms.length > 0) || current.terms.length >= LONGEST_CLAUSE) {
       current = { terms: [], joint: [] };
       pieces.push(current);
     }
@@ -80,10 +84,12 @@ function continuesList(left: Clause, right: Clause): boolean {
   if (has(right.joint, 'stop', 'but', 'because') || is(head, 'opener', ...OPENING_CUES)) {
     return false;
   }
+  // "on Monday, cramps"
   if (isOnlyDays(left)) {
     return true;
   }
   const endsWithDay = is(left.terms.at(-1), 'day');
+  // "cramps yesterday and today", "cramps, on Monday"
   if (isOnlyDays(right)) {
     return endsWithDay ? !has(right.joint, 'comma') : !isAnd && !has(left.terms, 'day');
   }
@@ -93,9 +99,11 @@ function continuesList(left: Clause, right: Clause): boolean {
   if (has(right.terms, 'day') && has(left.terms, 'day')) {
     return false;
   }
+  // "going to bed, headache"
   if (!isAnd && (has(left.terms, 'plan') || is(headOf(left), 'person'))) {
     return false;
   }
+  // "cramps and nausea are gone"
   if (hasVerb(right)) {
     return isAnd && !hasVerb(left) && isContent(head);
   }
@@ -110,7 +118,7 @@ export function toClauses(terms: Term[]): Clause[] {
   const clauses: Clause[] = [];
   for (const piece of splitAtEveryJoint(terms)) {
     const last = clauses.at(-1);
-    if (last && continuesList(last, piece)) {
+    if (last && last.terms.length < LONGEST_CLAUSE && continuesList(last, piece)) {
       last.terms.push(...piece.joint, ...piece.terms);
     } else {
       clauses.push(piece);

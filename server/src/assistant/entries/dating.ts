@@ -2,7 +2,7 @@ import { SYMPTOMS, type Day } from '@tidewren/core';
 import { headOf, startsSentence, tenseOf, type Clause, type Tense } from './clauses';
 import { findWhens, type When } from './dayPhrases';
 import type { Mention } from './mentions';
-import { has, is, isContent, isUnknown, termsBetween, textsOf } from './terms';
+import { has, is, isContent, isUnknown, says, termsBetween } from './terms';
 
 const SLEEP_IDS = new Set<string | undefined>(
   SYMPTOMS.filter(({ category }) => category === 'sleep').map(({ id }) => id),
@@ -21,7 +21,7 @@ function belongsToCause(clause: Clause, mention: Mention, when: When): boolean {
   const gap = termsBetween(clause.terms, mention.anchor, when.term);
   const isAside =
     has(gap, 'cause') ||
-    ['after', 'before'].includes(textsOf(gap).at(-1) ?? '') ||
+    says(gap.slice(-1), 'after', 'before') ||
     (has(gap, 'setting') && tenseOf(clause) === 'present');
   return (
     isAside &&
@@ -80,10 +80,8 @@ const repeatsLast = ({ clause: { terms }, mentions }: Passage, next: Passage | u
 function liesAhead({ clause, meaning, anchor }: Mention, when: When): boolean {
   const tense = tenseOf(clause);
   const isSettingOff =
-    !tense && meaning.kind === 'travel' && textsOf([anchor]).some(text => text.endsWith('ing'));
-  const looksBack = textsOf(clause.terms).some(text =>
-    ['been', 'had', 'since', 'last'].includes(text),
-  );
+    !tense && meaning.kind === 'travel' && anchor.words.some(({ text }) => text.endsWith('ing'));
+  const looksBack = says(clause.terms, 'been', 'had', 'since', 'last');
   return (
     is(when.term, 'weekday', 'weekend', 'dayOfMonth') &&
     (tense === 'present' || isSettingOff) &&

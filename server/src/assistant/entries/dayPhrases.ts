@@ -15,8 +15,9 @@ import {
   isContent,
   isUnknown,
   numbersOf,
+  says,
+  termsBefore,
   termsBetween,
-  textsOf,
   type Term,
 } from './terms';
 import { WEEKDAYS, type DAY_PHRASES } from './vocabulary/time';
@@ -43,8 +44,8 @@ interface Anchors {
 function parseDate(text: string, today: Day): Day[] {
   const reference = { instant: new Date(`${today}T12:00Z`), timezone: 0 };
   // "3/8" is read both ways, since the server does not know the user's region.
-  const readings = [en.casual, en.GB]
-    .flatMap(parser => parser.parseDate(text, reference)?.toISOString().slice(0, 10) ?? [])
+  const readings = (text.includes('/') ? [en.casual, en.GB] : [en.casual])
+    .flatMap(parser => parser.parseDate(text, reference)?.toJSON()?.slice(0, 10) ?? [])
     .filter(isDay)
     .sort();
   const day = readings.findLast(reading => reading <= today) ?? readings[0];
@@ -56,8 +57,7 @@ function latestWeekday(weekday: number, today: Day): Day {
 }
 
 function countIn(term: Term): number {
-  const texts = textsOf([term]);
-  const vague = texts.includes('couple') ? 2 : 3;
+  const vague = says([term], 'couple') ? 2 : 3;
   return numbersOf(term)[0] ?? vague;
 }
 
@@ -73,14 +73,11 @@ const RESOLVERS: Record<keyof typeof DAY_PHRASES, Resolver> = {
   future: (_, { today }) => [addDays(today, 1)],
   longAgo: () => [],
   ago: (term, { today }) =>
-    parseDate(textsOf([term]).join(' ').replace('night', 'day').replace('back', 'ago'), today),
-  date: (term, { today }) => parseDate(textsOf([term]).join(' ').replace(' the ', ' '), today),
+    parseDate(term.text.replace('night', 'day').replace('back', 'ago'), today),
+  date: (term, { today }) => parseDate(term.text.replace(' the ', ' '), today),
   weekday: (term, { today }) => {
-    const texts = textsOf([term]);
-    const weekday = WEEKDAYS.findIndex(
-      name => texts.includes(name) || texts.includes(name.slice(0, 3)),
-    );
-    return [latestWeekday(weekday, texts.includes('last') ? addDays(today, -1) : today)];
+    const weekday = WEEKDAYS.findIndex(name => says([term], name, name.slice(0, 3)));
+    return [latestWeekday(weekday, says([term], 'last', 'past') ? addDays(today, -1) : today)];
   },
   weekend: (_, { today }) => {
     const saturday = latestWeekday(6, today);
@@ -103,7 +100,7 @@ function toWhen(terms: Term[], group: [Term, ...Term[]], anchors: Anchors): When
   const [term] = group;
   const named = [...new Set(group.flatMap(each => resolve(each, anchors)))].sort();
   const [firstDay] = named;
-  const lead = terms.findLast(other => other.index < term.index && !is(other, 'filler'));
+  const lead = termsBefore(terms, term).findLast(other => !is(other, 'filler'));
   const runsToToday = is(lead, 'since') || has(group, 'lastDays');
   const isRange =
     runsToToday ||

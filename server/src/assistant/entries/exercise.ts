@@ -1,21 +1,19 @@
 import { LIMITS } from '@tidewren/core';
-import { JOINTS, tenseOf, type Clause } from './clauses';
+import { tenseOf, type Clause } from './clauses';
 import { byPlace, type Mention } from './mentions';
 import {
   has,
   is,
   isContent,
-  isName,
-  isUnknown,
   numbersOf,
+  REACH,
+  says,
+  termsAfter,
+  termsBefore,
   termsBetween,
-  textsOf,
   type Term,
 } from './terms';
 import type { DURATION_PHRASES } from './vocabulary/time';
-
-/** How many terms apart an activity and its duration may be. */
-const REACH = 12;
 
 const MINUTES: Record<keyof typeof DURATION_PHRASES, (numbers: number[]) => number> = {
   minutes: ([minutes = 0]) => minutes,
@@ -38,11 +36,15 @@ function minutesIn(term: Term): number {
 
 /** The terms around this one, as far as the joints on either side. */
 function pieceAround(terms: Term[], term: Term): Term[] {
-  const isJoint = (other: Term) => is(other, ...JOINTS);
-  const start = terms.slice(0, term.index).findLastIndex(isJoint) + 1;
-  const end = terms.slice(term.index).find(isJoint)?.index;
-  return terms.slice(start, end);
+  const before = termsBefore(terms, term);
+  const after = termsAfter(terms, term);
+  const start = before.findLastIndex(other => is(other, 'joint')) + 1;
+  const end = after.findIndex(other => is(other, 'joint'));
+  return [...before.slice(start), term, ...after.slice(0, end < 0 ? undefined : end)];
 }
+
+const isSymptom = ({ senses }: Term) =>
+  senses.some(({ meaning, part }) => meaning.kind === 'symptom' && part === 'names');
 
 /** The 40 of "walked 20 minutes on Monday and 40 today". */
 function isMoreMinutes(terms: Term[], term: Term): boolean {
@@ -51,7 +53,7 @@ function isMoreMinutes(terms: Term[], term: Term): boolean {
   }
   const piece = pieceAround(terms, term);
   return (
-    has(terms.slice(0, term.index), 'minutes') &&
+    has(termsBefore(terms, term), 'minutes') &&
     has(piece, 'day') &&
     !has(piece, 'duration', 'setting') &&
     !isContent(terms[term.index + 1])
@@ -75,18 +77,21 @@ function activityOf(terms: Term[], duration: Term, activities: Mention[]): Menti
     .sort((a, b) => apart(a) - apart(b))[0];
 }
 
-const isSymptom = (term: Term) =>
-  isName(term) && term.senses.some(({ meaning }) => meaning.kind === 'symptom');
-
 /** With no duration it takes "went for a run" or a bare "yoga today", not "dizzy after yoga". */
 function isReportedAsDone(terms: Term[], { anchor, clause }: Mention): boolean {
   const piece = pieceAround(terms, anchor);
   const lead = piece.filter(term => term.index < anchor.index);
   const isBare = piece.every(term => term === anchor || !isContent(term)) && !tenseOf(clause);
-  const isDone =
-    tenseOf(clause) === 'past' || textsOf(lead).some(text => ['been', 'done'].includes(text));
+  const isDone = tenseOf(clause) === 'past' || says(lead, 'been', 'done');
   return !has(lead, 'cause', 'setting', 'scarcely') && (isDone || isBare || has(lead, 'request'));
 }
+
+/** "swam some laps" is one swim. */
+const oncePerClause = (activities: Mention[]) =>
+  activities.filter(
+    ({ meaning, clause }, index) =>
+      meaning !== activities[index - 1]?.meaning || clause !== activities[index - 1]?.clause,
+  );
 
 /**
  * Replaces each mention of exercise with its sessions: one for each duration, so that each has its
@@ -108,6 +113,7 @@ export function withSessions(terms: Term[], clauses: Clause[], mentions: Mention
     }
   }
   // Beside a timed activity, the rest only say more about it: "went to the gym, ran 20 minutes".
-  const sessions = timed.length > 0 ? timed : untimed.filter(each => isReportedAsDone(terms, each));
+  const sessions =
+    timed.length > 0 ? timed : oncePerClause(untimed.filter(each => isReportedAsDone(terms, each)));
   return [...mentions.filter(mention => !activities.includes(mention)), ...sessions].sort(byPlace);
 }

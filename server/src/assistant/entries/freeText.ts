@@ -1,7 +1,16 @@
-import { LIMITS, toStorableText, type Day } from '@tidewren/core';
+import { LIMITS, toStorableText, type Day, type ProposedLog } from '@tidewren/core';
 import { findWhens } from './dayPhrases';
 import type { Mention } from './mentions';
-import { is, isContent, type Term } from './terms';
+import {
+  has,
+  is,
+  isContent,
+  termsAfter,
+  termsBefore,
+  termsBetween,
+  type Role,
+  type Term,
+} from './terms';
 
 const quote = (text: string, limit: number) => toStorableText(text.slice(0, limit)).trim();
 
@@ -24,21 +33,18 @@ export function mealText(message: string, meal: Mention, mentions: Mention[]): s
   return quote(message.slice(words[0]?.start ?? 0, words.at(-1)?.end ?? 0), LIMITS.labelLength);
 }
 
-/** The note that a message asks for: "add a note for yesterday: new vitamins". */
-export function findNote(
-  message: string,
-  terms: Term[],
-  today: Day,
-): { day: Day; text: string } | undefined {
-  const cue = terms.find(term => is(term, 'note'));
-  if (!cue) {
-    return undefined;
+/** The note that follows one of the cues: "add a note for yesterday: new vitamins". */
+export function findNote(message: string, terms: Term[], cues: Role[], today: Day): ProposedLog[] {
+  const cue = terms.find(term => is(term, ...cues));
+  if (!cue || has(termsBefore(terms, cue).slice(-2), 'question', 'negation', 'command')) {
+    return [];
   }
-  const rest = terms.slice(cue.index + 1);
-  const first = rest.find(term => !is(term, 'noteLead', 'day', 'comma'));
-  const lead = rest.filter(term => first && term.index < first.index);
-  const [when] = findWhens(lead, { today, lastNamed: today });
-  const day = when ? when.days.at(-1) : today;
-  const text = quote(message.slice(first?.words[0]?.start ?? message.length), LIMITS.noteLength);
-  return day && day <= today && text ? { day, text } : undefined;
+  const first = termsAfter(terms, cue).find(term => !is(term, 'noteLead', 'day', 'joint'));
+  if (!first) {
+    return [];
+  }
+  const [when] = findWhens(termsBetween(terms, cue, first), { today, lastNamed: today });
+  const date = when ? when.days.at(-1) : today;
+  const note = quote(message.slice(first.words[0]?.start), LIMITS.noteLength);
+  return date && date <= today ? [{ date, note }] : [];
 }

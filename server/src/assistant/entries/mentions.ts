@@ -1,7 +1,7 @@
-import { JOINTS, type Clause } from './clauses';
+import { type Clause } from './clauses';
 import { isDenied, isLacking } from './negation';
 import { findLinks } from './pairs';
-import { is, isContent, isUnknown, type Sense, type Term } from './terms';
+import { is, isContent, isUnknown, termsBefore, type Sense, type Term } from './terms';
 import { SYMPTOM_WORDINGS } from './vocabulary';
 import type { Meaning } from './vocabulary/wording';
 
@@ -22,26 +22,32 @@ export interface Mention {
 export const byPlace = (a: { anchor: Term }, b: { anchor: Term }): number =>
   a.anchor.index - b.anchor.index;
 
+/** May stand between "I feel" and the feeling. */
+const leadsUp = (term: Term) =>
+  is(term, 'mild', 'strong', 'filler', 'affirming', 'again', 'day', 'verb', 'negation') &&
+  !is(term, 'feel', 'article');
+
 /** True of "low" in "feeling a bit low today", and not in "low battery" or "my battery is low". */
 function isFelt(terms: Term[], term: Term): boolean {
-  // "feeling oddly flat"
-  const hasAdverb = isUnknown(terms[term.index - 1]) && is(terms[term.index - 2], 'feel');
-  const lead = terms
-    .slice(0, hasAdverb ? term.index - 1 : term.index)
-    .findLast(
-      other =>
-        is(other, 'feel', 'article') ||
-        !is(other, 'mild', 'strong', 'filler', 'affirming', 'again', 'day', 'verb', 'negation'),
-    );
+  const before = termsBefore(terms, term);
   const next = terms[term.index + 1];
+  // "feeling oddly flat"
+  const hasAdverb = isUnknown(before.at(-1)) && is(before.at(-2), 'feel');
+  const lead = before.findLast(other => !leadsUp(other));
+  const isOfUser =
+    hasAdverb || !lead || is(lead, 'feel', 'self', 'me', 'or', 'request', 'habit', 'joint');
   // Straight after "I" it is a verb: "I wiped".
-  const isVerb = term.words.length === 1 && is(terms[term.index - 1], 'self');
-  return (
-    !isVerb &&
-    (!lead || is(lead, 'feel', 'self', 'me', 'or', 'request', 'habit', ...JOINTS)) &&
-    !isContent(next) &&
-    !is(next, 'article', 'duration')
-  );
+  const isVerb = term.words.length === 1 && is(before.at(-1), 'self');
+  return isOfUser && !isVerb && !isContent(next) && !is(next, 'article', 'duration');
+}
+
+/** To deny having slept well is to report a restless night. */
+function turnedIfOpposite(mention: Mention): Mention {
+  const { meaning } = mention;
+  const id = meaning.kind === 'symptom' && SYMPTOM_WORDINGS[meaning.id].opposite;
+  return id && mention.isDenied
+    ? { ...mention, meaning: { kind: 'symptom', id }, isDenied: false }
+    : mention;
 }
 
 export function findMentions(terms: Term[], clauses: Clause[]): Mention[] {
@@ -86,12 +92,4 @@ export function findMentions(terms: Term[], clauses: Clause[]): Mention[] {
     const clause = clauseOf.get(found.anchor);
     return clause ? turnedIfOpposite({ ...found, clause }) : [];
   });
-}
-
-/** To deny having slept well is to report a restless night. */
-function turnedIfOpposite(mention: Mention): Mention {
-  const { meaning } = mention;
-  const id =
-    mention.isDenied && meaning.kind === 'symptom' && SYMPTOM_WORDINGS[meaning.id].opposite;
-  return id ? { ...mention, meaning: { kind: 'symptom', id }, isDenied: false } : mention;
 }

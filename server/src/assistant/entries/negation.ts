@@ -1,12 +1,16 @@
-import { JOINTS } from './clauses';
-import { has, is, isContent, isName, termsBetween, textsOf, type Role, type Term } from './terms';
+import {
+  has,
+  is,
+  isContent,
+  isName,
+  says,
+  termsAfter,
+  termsBefore,
+  termsBetween,
+  type Role,
+  type Term,
+} from './terms';
 import type { Meaning } from './vocabulary/wording';
-
-/** How many terms away a "no" or a "gone" can still apply. */
-const REACH = 12;
-
-const before = (terms: Term[], { index }: Term) => terms.slice(Math.max(index - REACH, 0), index);
-const after = (terms: Term[], { index }: Term) => terms.slice(index + 1, index + 1 + REACH);
 
 /** "no cramps, headache or nausea" denies all three; "no cramps, headache" only the first. */
 function isInDeniedList(gap: Term[], following: Term[]): boolean {
@@ -17,7 +21,7 @@ function isInDeniedList(gap: Term[], following: Term[]): boolean {
 
 /** Whether the nearest cue before the term reaches as far as the term. */
 function isReachedBy(cues: Role[], terms: Term[], term: Term): boolean {
-  const cue = before(terms, term).findLast(other => is(other, ...cues));
+  const cue = termsBefore(terms, term).findLast(other => is(other, ...cues));
   if (!cue) {
     return false;
   }
@@ -27,7 +31,7 @@ function isReachedBy(cues: Role[], terms: Term[], term: Term): boolean {
     return false;
   }
   if (has(gap, 'or', 'comma')) {
-    return isInDeniedList(gap, after(terms, term));
+    return isInDeniedList(gap, termsAfter(terms, term));
   }
   // A cue is spent on the first thing that it meets: "no school so happy", "can't sleep cramps".
   const [word, ...more] = gap.filter(isContent);
@@ -38,12 +42,12 @@ function isReachedBy(cues: Role[], terms: Term[], term: Term): boolean {
 /** "nausea yes, vomiting no" */
 function isBareNo(terms: Term[], term: Term): boolean {
   const next = terms[term.index + 1];
-  return is(term, 'negation') && (!next || is(next, ...JOINTS));
+  return is(term, 'negation') && (!next || is(next, 'joint'));
 }
 
 /** "the headache is gone", "cramps and nausea have stopped", but not "it hasn't gone". */
 function isGone(terms: Term[], term: Term): boolean {
-  const cue = after(terms, term).find(other => is(other, 'gone') || isBareNo(terms, other));
+  const cue = termsAfter(terms, term).find(other => is(other, 'gone') || isBareNo(terms, other));
   if (!cue) {
     return false;
   }
@@ -52,7 +56,7 @@ function isGone(terms: Term[], term: Term): boolean {
   // "cramps stopped me sleeping", "spots all over my chin"
   const hasObject =
     is(next, 'me', 'article', 'pronoun') || (isContent(next) && is(cue, 'preposition'));
-  const isPlural = textsOf(gap).some(text => ['are', 'have', 'both'].includes(text));
+  const isPlural = says(gap, 'are', 'have', 'both');
   const isListed = (other: Term) => isPlural && (is(other, 'and') || isName(other));
   const isSmall = (other: Term) =>
     is(other, 'verb', 'feel', 'filler', 'strong', 'day', 'pronoun', 'self', 'plan', 'cause');
@@ -68,7 +72,7 @@ export function isDenied(terms: Term[], said: Term[], meaning: Meaning): boolean
     return false;
   }
   // In "no period yesterday, but it came today" the first part has no say.
-  const isOnePiece = !has(termsBetween(terms, first, last), ...JOINTS);
+  const isOnePiece = !has(termsBetween(terms, first, last), 'joint');
   const canEnd = ['symptom', 'flow', 'stress'].includes(meaning.kind);
   // The "zero" of "zero energy" is part of what is said.
   const isNegated =

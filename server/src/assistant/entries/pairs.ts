@@ -1,8 +1,16 @@
-import { JOINTS } from './clauses';
-import { has, is, isContent, isName, termsBetween, type Sense, type Term } from './terms';
+import {
+  has,
+  is,
+  isContent,
+  isName,
+  REACH,
+  termsBefore,
+  termsBetween,
+  type Sense,
+  type Term,
+} from './terms';
 
-/** How many terms apart a topic and its detail may be, and an event and its outcome. */
-const REACH = 10;
+/** How many terms after an event its outcome may come. */
 const OUTCOME_REACH = 20;
 /** How many unrelated words may stand between them: "craving a *big gooey* brownie". */
 const MOST_STRAY_WORDS = 2;
@@ -36,7 +44,7 @@ function isPlausible(terms: Term[], { topic, detail, sense }: Link): boolean {
   if (gap.length > REACH || has(gap, 'self', 'person', 'because')) {
     return false;
   }
-  if (!has(gap, ...JOINTS)) {
+  if (!has(gap, 'joint')) {
     return (
       strays.length <= MOST_STRAY_WORDS &&
       !strays.some(isName) &&
@@ -48,7 +56,7 @@ function isPlausible(terms: Term[], { topic, detail, sense }: Link): boolean {
     return strays.length === 0 && !isName(detail) && isContent(gap.at(-1)) && !has(gap, 'stop');
   }
   // "my period came and it is heavy", but not "back pain and cramps".
-  const lead = gap.slice(gap.findLastIndex(term => is(term, ...JOINTS)));
+  const lead = gap.slice(gap.findLastIndex(term => is(term, 'joint')));
   return (
     !describesNext &&
     !lead.some(isStray) &&
@@ -61,7 +69,7 @@ function isPlausible(terms: Term[], { topic, detail, sense }: Link): boolean {
 /** Nearer is better. Between equals, the topic that has no detail yet and is no mere verb wins. */
 function distance(terms: Term[], { topic, detail }: Link, taken: Set<Term>): number {
   const gap = termsBetween(terms, topic, detail);
-  const joints = gap.filter(term => is(term, ...JOINTS)).length;
+  const joints = gap.filter(term => is(term, 'joint')).length;
   const penalty = taken.has(topic) || !isContent(topic) ? 0.5 : 0;
   return joints * REACH + gap.filter(isContent).length + penalty + gap.length / 100;
 }
@@ -70,12 +78,17 @@ function linksTo(terms: Term[], detail: Term): Link[] {
   if (!detail.senses.some(({ part }) => part === 'detail')) {
     return [];
   }
-  return terms
-    .slice(Math.max(detail.index - OUTCOME_REACH, 0), detail.index + REACH)
-    .flatMap(topic => {
-      const sense = topic !== detail && sharedSense(topic, detail);
-      return sense ? { topic, detail, sense } : [];
-    });
+  const links: Link[] = [];
+  for (const topic of terms.slice(
+    Math.max(detail.index - OUTCOME_REACH, 0),
+    detail.index + REACH,
+  )) {
+    const sense = topic !== detail && sharedSense(topic, detail);
+    if (sense) {
+      links.push({ topic, detail, sense });
+    }
+  }
+  return links;
 }
 
 /** In "my back and knees ache", the back shares what is said of the knees. */
@@ -90,10 +103,14 @@ function sharedByList(terms: Term[], link: Link, taken: Set<Term>): Link[] {
     // In "swollen ankles and my head hurts", the ankles have words of their own.
     const farSide =
       topic.index < link.topic.index
-        ? terms.slice(0, topic.index).findLast(term => !is(term, 'article', 'verb'))
+        ? termsBefore(terms, topic).findLast(term => !is(term, 'article', 'verb'))
         : terms[topic.index + 1];
     const hasOwnWords = isContent(farSide) || is(farSide, 'verb', 'feel', 'preposition');
-    return has(gap, 'and', 'or', 'comma') && gap.every(isListed) && !hasOwnWords;
+    return (
+      has(gap, 'and', 'or', 'comma') &&
+      gap.every(term => isListed(term) || (term === link.detail && has(gap, 'again'))) &&
+      !hasOwnWords
+    );
   });
 }
 
@@ -101,9 +118,10 @@ function sharedByList(terms: Term[], link: Link, taken: Set<Term>): Link[] {
 export function findLinks(terms: Term[]): Link[] {
   const taken = new Set<Term>();
   const links = terms.flatMap(detail => {
-    const [nearest] = linksTo(terms, detail)
-      .filter(link => isPlausible(terms, link))
-      .sort((a, b) => distance(terms, a, taken) - distance(terms, b, taken));
+    const nearest = linksTo(terms, detail)
+      .map(link => ({ link, apart: distance(terms, link, taken) }))
+      .sort((a, b) => a.apart - b.apart)
+      .find(({ link }) => isPlausible(terms, link))?.link;
     if (nearest) {
       taken.add(nearest.topic);
     }

@@ -8,9 +8,10 @@ import {
 } from '@tidewren/core';
 import { MORE_EXACT } from './vocabulary';
 
-function distinct<Item>(first: Item[] = [], second: Item[]): Item[] {
-  return [...new Map([...first, ...second].map(item => [JSON.stringify(item), item])).values()];
-}
+/** Each proposal is a card to confirm, so a message that names more days keeps the latest. */
+const MOST_PROPOSALS = 14;
+
+const distinct = <Item>(first: Item[] = [], second: Item[]) => [...new Set([...first, ...second])];
 
 /** Lists grow; of two flows or stress levels, the one said last stands. */
 function combine(log: ProposedLog, more: ProposedLog): ProposedLog {
@@ -46,5 +47,8 @@ export function gatherByDay(entries: ProposedLog[]): ProposedLog[] {
   for (const entry of entries) {
     logs.set(entry.date, combine(logs.get(entry.date) ?? { date: entry.date }, entry));
   }
-  return [...logs.values()].map(withoutVaguerSymptoms).sort((a, b) => compareDays(a.date, b.date));
+  return [...logs.values()]
+    .map(withoutVaguerSymptoms)
+    .sort((a, b) => compareDays(a.date, b.date))
+    .slice(-MOST_PROPOSALS);
 }

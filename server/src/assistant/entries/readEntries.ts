@@ -7,7 +7,7 @@ import { findNote, mealText } from './freeText';
 import { findMentions, type Mention } from './mentions';
 import { gatherByDay } from './proposals';
 import { ownReports } from './stance';
-import { has, toTerms } from './terms';
+import { has, toTerms, type Role } from './terms';
 
 function parse(message: string) {
   const terms = applyCorrections(toTerms(message));
@@ -59,10 +59,8 @@ export function readEntries(message: string, today: Day): ProposedLog[] {
     const entry = entryOf(mention);
     return entry ? { date: day, ...entry } : [];
   });
-  const note = findNote(message, terms, today);
-  return gatherByDay(
-    note && entries.length === 0 ? [{ date: note.day, note: note.text }] : entries,
-  );
+  const noteCues: Role[] = entries.length > 0 ? ['note'] : ['note', 'noteOrEntry'];
+  return gatherByDay([...entries, ...findNote(message, terms, noteCues, today)]);
 }
 
 /** Every symptom that a message names, also in a question or a denial. */

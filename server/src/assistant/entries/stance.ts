@@ -1,7 +1,7 @@
 import { headOf, startsSentence, tenseOf, type Clause } from './clauses';
 import type { Mention } from './mentions';
 import { hasOtherSubject, keepsSubject } from './subject';
-import { has, is, textsOf } from './terms';
+import { has, is, termsBefore } from './terms';
 import { ROUTINE_VERBS } from './vocabulary/grammar';
 
 /** How a clause is meant. Only a report of the user's own day holds entries. */
@@ -29,8 +29,9 @@ function isQuestion(clause: Clause, next: Clause | undefined): boolean {
 /** "I get cramps every month", but not "cramps every day since Monday". */
 function isHabit(clause: Clause): boolean {
   const { terms } = clause;
-  const [subject, verb = ''] = textsOf(terms);
-  const isRoutine = has(terms, 'habit') || (subject === 'i' && ROUTINE_VERBS.has(verb));
+  const [subject, verb] = terms;
+  const isRoutine =
+    has(terms, 'habit') || (is(subject, 'self') && ROUTINE_VERBS.has(verb?.words[0]?.text ?? ''));
   const isDated =
     has(terms, 'today', 'yesterday', 'lastNight', 'lastDays', 'since') ||
     (has(terms, 'day') && tenseOf(clause) === 'past');
@@ -108,11 +109,11 @@ function reportsAmong(clauses: Clause[]): Clause[] {
 }
 
 /** "saw the doctor about my acne" */
-function isSubjectMatter({ clause, terms }: Mention): boolean {
-  const start = Math.min(...terms.map(term => term.index));
-  const lead = clause.terms.findLast(term => term.index < start && !is(term, 'article'));
-  return lead !== undefined && textsOf([lead]).join() === 'about';
-}
+const isSubjectMatter = ({ clause, terms }: Mention) =>
+  terms.some(
+    term =>
+      termsBefore(clause.terms, term).findLast(other => !is(other, 'article'))?.text === 'about',
+  );
 
 /** The mentions in which users tell of their own day. */
 export function ownReports(clauses: Clause[], mentions: Mention[]): Mention[] {

@@ -1,5 +1,5 @@
-import { headOf, JOINTS, startsSentence, type Clause } from './clauses';
-import { has, is, isContent, isName, isUnknown, textsOf, type Term } from './terms';
+import { headOf, startsSentence, type Clause } from './clauses';
+import { has, is, isContent, isName, isUnknown, says, type Term } from './terms';
 import { ILL_WORDS, PAST_VERBS } from './vocabulary/grammar';
 
 /** With this many unknown words and no sign of the user, a sentence is about something else. */
@@ -18,11 +18,11 @@ function isAboutAThing({ terms }: Clause): boolean {
   const lead = terms.slice(0, Math.max(verbAt, 0));
   const subject = lead.findLast(isContent);
   const rest = terms.slice(verbAt + 1);
-  const jointAt = rest.findIndex(term => is(term, 'preposition', 'cause', 'setting', ...JOINTS));
+  const jointAt = rest.findIndex(term => is(term, 'preposition', 'cause', 'setting', 'joint'));
   return (
     subject !== undefined &&
     subject.senses.every(({ part }) => part === 'detail') &&
-    !has(lead, 'self', 'feel', 'verb', 'setting', ...JOINTS) &&
+    !has(lead, 'self', 'feel', 'verb', 'setting', 'joint') &&
     !lead.some(isBodily) &&
     (jointAt < 0 ? rest : rest.slice(0, jointAt)).some(isBodily)
   );
@@ -56,14 +56,16 @@ function isOffTopic(clause: Clause): boolean {
     terms.some(isBodily) &&
     terms.filter(isUnknown).length >= OFF_TOPIC_WORDS &&
     !has(terms, 'self', 'feel', 'day', 'request') &&
-    !textsOf(terms).includes('my')
+    !says(terms, 'my')
   );
 }
 
 /** "the kids are driving me mad", "everyone is getting on my nerves" */
 const involvesUser = ({ terms }: Clause) =>
-  textsOf(terms.filter(term => !is(term, 'person'))).includes('me') ||
-  textsOf(terms.filter(isName)).includes('my');
+  says(
+    terms.filter(term => !is(term, 'person')),
+    'me',
+  ) || says(terms.filter(isName), 'my');
 
 /** Whether the clause is about someone or something other than the user. */
 export function hasOtherSubject(clause: Clause): boolean {
@@ -77,7 +79,6 @@ export function hasOtherSubject(clause: Clause): boolean {
 export function keepsSubject(clause: Clause, previous: Clause): boolean {
   const turnsToUser =
     has(clause.terms, 'self', 'my') || involvesUser(clause) || is(headOf(clause), 'feel');
-  const wasAboutHealth =
-    previous.terms.some(isBodily) || textsOf(previous.terms).some(text => ILL_WORDS.has(text));
+  const wasAboutHealth = previous.terms.some(isBodily) || says(previous.terms, ...ILL_WORDS);
   return !turnsToUser && (wasAboutHealth || !has(clause.joint, 'comma'));
 }

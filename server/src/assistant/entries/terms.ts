@@ -11,7 +11,8 @@ import type { Meaning, Pair } from './vocabulary/wording';
 const ROLE_PHRASES = { ...GRAMMAR, ...DAY_PHRASES, ...DURATION_PHRASES };
 
 /** The job that a term does in its sentence. */
-export type Role = keyof typeof ROLE_PHRASES | 'day' | 'duration' | 'comma' | 'stop' | 'asks';
+export type Role =
+  keyof typeof ROLE_PHRASES | 'day' | 'duration' | 'joint' | 'comma' | 'stop' | 'asks';
 
 /** What a term can say about an entry, and which part of the entry's wording it is. */
 export type Sense =
@@ -23,17 +24,20 @@ export interface Term {
   /** Its place among the terms of the message. */
   index: number;
   words: Word[];
+  /** The words, with spaces between them. */
+  text: string;
   roles: Role[];
   senses: Sense[];
 }
 
+const STOP: Role[] = ['joint', 'stop'];
 const MARKS = new Map<string | undefined, Role[]>([
-  [',', ['comma']],
-  ['.', ['stop']],
-  ['!', ['stop']],
-  [';', ['stop']],
-  ['\n', ['stop']],
-  ['?', ['stop', 'asks']],
+  [',', ['joint', 'comma']],
+  ['.', STOP],
+  ['!', STOP],
+  [';', STOP],
+  ['\n', STOP],
+  ['?', [...STOP, 'asks']],
 ]);
 
 /** A mark, or an adverb such as "randomly". Shorter ones may be names: "Emily". */
@@ -57,6 +61,7 @@ function createPhraseBook(): PhraseBook<Role | Sense> {
   entriesOf(ROLE_PHRASES).forEach(([role, phrases]) => book.add(phrases, role, 'asWritten'));
   book.add(Object.values(DAY_PHRASES).join(), 'day', 'asWritten');
   book.add(Object.values(DURATION_PHRASES).join(), 'duration', 'asWritten');
+  book.add([GRAMMAR.and, GRAMMAR.but, GRAMMAR.because].join(), 'joint', 'asWritten');
   return book;
 }
 
@@ -73,6 +78,7 @@ export const toTerms = (message: string): Term[] =>
   phraseBook.split(toWords(message, spell)).map(({ words, tags }, index) => ({
     index,
     words,
+    text: words.map(word => word.text).join(' '),
     roles: tags.length > 0 ? tags.filter(tag => typeof tag === 'string') : rolesOfUnlisted(words),
     senses: tags.filter(tag => typeof tag !== 'string'),
   }));
@@ -83,7 +89,11 @@ export const is = (term: Term | undefined, ...roles: Role[]): boolean =>
 
 /** Whether any of the terms has one of the roles. */
 export const has = (terms: Term[], ...roles: Role[]): boolean =>
-  terms.some(term => is(term, ...roles));
+  terms.some(term => term.roles.some(role => roles.includes(role)));
+
+/** Whether any of the terms holds one of the words. */
+export const says = (terms: Term[], ...texts: string[]): boolean =>
+  terms.some(term => term.words.some(word => texts.includes(word.text)));
 
 /** A word about the world, known or not, as against grammar and time. */
 export const isContent = (term: Term | undefined): boolean => term?.roles.length === 0;
@@ -94,13 +104,23 @@ export const isUnknown = (term: Term | undefined): boolean =>
 /** Whether the term means something with no help from another. */
 export const isName = (term: Term): boolean => term.senses.some(({ part }) => part === 'names');
 
-export const termsBetween = (terms: Term[], a: Term, b: Term): Term[] => {
-  const offset = terms[0]?.index ?? 0;
-  return terms.slice(Math.min(a.index, b.index) + 1 - offset, Math.max(a.index, b.index) - offset);
-};
-
-export const textsOf = (terms: Term[]): string[] =>
-  terms.flatMap(term => term.words.map(word => word.text));
-
 export const numbersOf = (term: Term): number[] =>
-  textsOf([term]).map(numberIn).filter(Number.isFinite);
+  term.words.map(word => numberIn(word.text)).filter(Number.isFinite);
+
+/** How far one term can bear on another. It also keeps a long message from costing its square. */
+export const REACH = 12;
+
+/** `terms` is any unbroken run of a message's terms, and the bounds are places in the message. */
+function termsFromTo(terms: Term[], start: number, end: number): Term[] {
+  const offset = terms[0]?.index ?? 0;
+  return terms.slice(Math.max(start - offset, 0), end - offset);
+}
+
+export const termsBefore = (terms: Term[], { index }: Term): Term[] =>
+  termsFromTo(terms, index - REACH, index);
+
+export const termsAfter = (terms: Term[], { index }: Term): Term[] =>
+  termsFromTo(terms, index + 1, index + 1 + REACH);
+
+export const termsBetween = (terms: Term[], a: Term, b: Term): Term[] =>
+  termsFromTo(terms, Math.min(a.index, b.index) + 1, Math.max(a.index, b.index));

@@ -33,9 +33,11 @@ const isFeverish = (degrees: number) =>
 
 /** The placeholders that stand for this word in a phrase. */
 export function placeholdersOf(word: string): string[] {
-  // "8/10" is a score, not a date.
-  if (Number.isNaN(numberIn(word)) || word.endsWith('/10')) {
+  if (Number.isNaN(numberIn(word))) {
     return [];
+  }
+  if (/^\d+\/10$/.test(word)) {
+    return ['#/10'];
   }
   if (Number.isNaN(Number(word))) {
     return [word.endsWith('th') ? '#th' : '#date'];

@@ -2,8 +2,8 @@ import { stemmer } from 'stemmer';
 import type { Phrases } from '../vocabulary/wording';
 import type { Word } from './words';
 
-/** How many padding words may stand inside one phrase: "feel *just a little bit* sick". */
-const MOST_PADDING = 4;
+/** In words, padding included. */
+const LONGEST_PHRASE = 10;
 
 interface Branch<Tag> {
   next: Map<string, Branch<Tag>>;
@@ -12,7 +12,8 @@ interface Branch<Tag> {
 }
 
 interface Match<Tag> {
-  length: number;
+  /** The place of the first word after the phrase. */
+  end: number;
   tags: Tag[];
 }
 
@@ -33,6 +34,14 @@ function grow<Tag>(branch: Branch<Tag>, key: string): Branch<Tag> {
   return next;
 }
 
+function follow<Tag>(branches: Branch<Tag>[], { keys }: Word): Branch<Tag>[] {
+  const reached = [];
+  for (const { next } of branches) {
+    reached.push(...keys.map(key => next.get(key)).filter(branch => branch !== undefined));
+  }
+  return reached;
+}
+
 /** Tagged phrases in a trie, so that a look-up costs the same however many there are. */
 export class PhraseBook<Tag> {
   /** Every word that the phrases use. */
@@ -51,7 +60,7 @@ export class PhraseBook<Tag> {
         ends = slot.endsWith('?') ? [...ends, ...grown] : grown;
         choices.forEach(choice => this.words.add(choice.replace('=', '')));
       }
-      ends.forEach(branch => branch.tags.push(tag));
+      ends.filter(branch => !branch.tags.includes(tag)).forEach(branch => branch.tags.push(tag));
     }
   }
 
@@ -60,9 +69,9 @@ export class PhraseBook<Tag> {
     const phrases = [];
     let start = 0;
     while (start < words.length) {
-      const { length, tags } = this.bestAt(words, start);
-      phrases.push({ words: words.slice(start, start + length), tags });
-      start += length;
+      const { end, tags } = this.bestAt(words, start);
+      phrases.push({ words: words.slice(start, end), tags });
+      start = end;
     }
     return phrases;
   }
@@ -70,33 +79,30 @@ export class PhraseBook<Tag> {
   /** A phrase gives way to a longer one that begins inside it: "no interest", "interest in sex". */
   private bestAt(words: Word[], start: number): Match<Tag> {
     const match = this.longestAt(words, start);
-    for (let inside = start + 1; inside < start + match.length; inside++) {
-      if (this.longestAt(words, inside).length > match.length) {
-        return this.longestAt(words.slice(start, inside), 0);
+    for (let inside = start + 1; inside < match.end; inside++) {
+      if (this.longestAt(words, inside).end - inside > match.end - start) {
+        return this.longestAt(words.slice(0, inside), start);
       }
     }
     return match;
   }
 
   private longestAt(words: Word[], start: number): Match<Tag> {
-    let longest: Match<Tag> = { length: 1, tags: [] };
-
-    const follow = (branch: Branch<Tag>, index: number, padded: number) => {
-      const word = words[index];
-      const length = index - start + 1;
-      for (const next of word?.keys.flatMap(key => branch.next.get(key) ?? []) ?? []) {
-        if (next.tags.length > 0 && length >= longest.length) {
-          const tied = length === longest.length ? longest.tags : [];
-          longest = { length, tags: [...new Set([...tied, ...next.tags])] };
-        }
-        follow(next, index + 1, padded);
+    let longest: Match<Tag> = { end: start + 1, tags: [] };
+    let open = [this.root];
+    for (const [offset, word] of words.slice(start, start + LONGEST_PHRASE).entries()) {
+      const reached = follow(open, word);
+      if (reached.some(({ tags }) => tags.length > 0)) {
+        longest = {
+          end: start + offset + 1,
+          tags: [...new Set(reached.flatMap(({ tags }) => tags))],
+        };
       }
-      if (word && index > start && padded < MOST_PADDING && this.padding.has(word.text)) {
-        follow(branch, index + 1, padded + 1);
+      open = offset > 0 && this.padding.has(word.text) ? [...open, ...reached] : reached;
+      if (open.length === 0) {
+        break;
       }
-    };
-
-    follow(this.root, start, 0);
+    }
     return longest;
   }
 }

@@ -31,8 +31,11 @@ const lettersOf = (word: string) => [...new Set(word)].sort().join('');
 const likelihood = (typo: string, word: string) =>
   levenshtein(typo, word).similarity + (lettersOf(typo) === lettersOf(word) ? 0.1 : 0);
 
+/** Gives the word that was meant, or two with a space between them. */
+export type Speller = (word: string) => string;
+
 /** Mends typos of the given words and their other forms. Any real word is left alone. */
-export function createSpeller(vocabulary: string[]): (word: string) => string[] {
+export function createSpeller(vocabulary: string[]): Speller {
   const stems = new Set(vocabulary.map(stemmer));
   const known = new Set([
     ...vocabulary,
@@ -74,9 +77,8 @@ export function createSpeller(vocabulary: string[]): (word: string) => string[] 
   return word => {
     const spelled = isWord(word) ? word : unstretched(word);
     if (spelled || word.length < SHORTEST_TYPO || word.length > LONGEST_TYPO) {
-      return [spelled ?? word];
+      return spelled ?? word;
     }
-    const meant = nearest(word);
-    return meant ? [meant] : (separated(word) ?? [word]);
+    return nearest(word) ?? separated(word)?.join(' ') ?? word;
   };
 }

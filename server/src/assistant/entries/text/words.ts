@@ -8,21 +8,20 @@ import {
   SPOKEN_ASIDES,
 } from '../vocabulary/shorthand';
 import { compoundDigits, placeholdersOf, toDigits } from './numbers';
+import type { Speller } from './spelling';
 
 /** A word or a mark in its plain form, and the place in the message that it came from. */
 interface Token {
   text: string;
   start: number;
   end: number;
-  isCapitalised?: boolean;
+  isCapitalised: boolean;
 }
 
 export interface Word extends Token {
   /** Everything that stands for this word in a phrase. */
   keys: string[];
 }
-
-type Speller = (word: string) => string[];
 
 const ISO_DATE = String.raw`\d{4}-\d\d-\d\d`;
 const TEXTING = String.raw`\b(?:2day|2nite|2night|2moro|b4)\b`;
@@ -43,13 +42,14 @@ function plainForms(written: string, spell: Speller): string[] {
     );
   }
   if (/^\p{L}/u.test(word)) {
-    return spell(word).flatMap(spelled => RESPELLINGS.get(spelled) ?? spelled);
+    const spelled = spell(word);
+    return RESPELLINGS.get(spelled) ?? spelled.split(' ');
   }
   // An emoji ends a thought, as a comma does.
   return [/\p{Extended_Pictographic}/u.test(word) ? ',' : word];
 }
 
-const asWritten: Speller = word => [word];
+const asWritten: Speller = word => word;
 
 const tokenise = (message: string, spell: Speller): Token[] =>
   [...message.matchAll(TOKEN)].flatMap(({ 0: written, index: start }, index, all) => {
@@ -61,45 +61,50 @@ const tokenise = (message: string, spell: Speller): Token[] =>
     return texts.map(text => ({ text, start, end: start + written.length, isCapitalised }));
   });
 
-/** How many tokens from `index` on are a filler: "um", or "you know" before a comma. */
-function fillerLength(tokens: Token[], index: number): number {
-  const [first = '', second, third] = tokens.slice(index, index + 3).map(token => token.text);
-  if (HESITATIONS.has(first) || (SPOKEN_ASIDES.has(first) && second === ',')) {
-    return 1;
-  }
-  return SPOKEN_ASIDES.has(`${first} ${second}`) && third === ',' ? 2 : 0;
+/** "um", or an aside such as "like" or "you know" that a comma follows. */
+function isFiller(tokens: Token[], index: number): boolean {
+  const [before, text = '', next, afterNext] = [-1, 0, 1, 2].map(
+    step => tokens[index + step]?.text,
+  );
+  return (
+    HESITATIONS.has(text) ||
+    (next === ',' && (SPOKEN_ASIDES.has(text) || SPOKEN_ASIDES.has(`${before} ${text}`))) ||
+    (afterNext === ',' && SPOKEN_ASIDES.has(`${text} ${next}`))
+  );
 }
 
 /** A filler takes its commas with it, so "my head is, like, pounding" stays in one piece. */
 function withoutFillers(tokens: Token[]): Token[] {
-  const fillers = new Set<Token | undefined>(
-    tokens.flatMap((_, index) => tokens.slice(index, index + fillerLength(tokens, index))),
-  );
-  const isBesideFiller = (index: number) =>
-    fillers.has(tokens[index - 1]) || fillers.has(tokens[index + 1]);
-  return tokens.filter(
-    (token, index) => !fillers.has(token) && !(token.text === ',' && isBesideFiller(index)),
+  const fillers = tokens.map((_, index) => isFiller(tokens, index));
+  return tokens.filter(({ text }, index) =>
+    text === ',' ? !fillers[index - 1] && !fillers[index + 1] : !fillers[index],
   );
 }
 
-function withDigits(tokens: Token[]): Token[] {
+function withNumbersJoined(tokens: Token[]): Token[] {
   const joined: Token[] = [];
   for (const token of tokens) {
     const previous = joined.at(-1);
     const compound = previous && compoundDigits(previous.text, token.text);
     if (previous && compound) {
-      joined.splice(-1, 1, { text: compound, start: previous.start, end: token.end });
+      joined.splice(-1, 1, { ...previous, text: compound, end: token.end });
     } else {
       joined.push(token);
     }
   }
-  return joined.map(token => ({ ...token, text: toDigits(token.text) }));
+  return joined;
 }
 
 /** The message in lower case, with shorthand written out, typos mended and numbers as digits. */
 export const toWords = (message: string, spell: Speller): Word[] =>
-  withDigits(withoutFillers(tokenise(message, spell))).map(token => {
-    const { text, isCapitalised } = token;
-    const placeholders = [...placeholdersOf(text), ...(isCapitalised ? ['#name'] : [])];
-    return { ...token, keys: [`=${text}`, stemmer(text), ...placeholders] };
+  withNumbersJoined(withoutFillers(tokenise(message, spell))).map(token => {
+    const { start, end, isCapitalised } = token;
+    const text = toDigits(token.text);
+    const keys = [
+      `=${text}`,
+      stemmer(text),
+      ...placeholdersOf(text),
+      ...(isCapitalised ? ['#name'] : []),
+    ];
+    return { text, start, end, isCapitalised, keys };
   });

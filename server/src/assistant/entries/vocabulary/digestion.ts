@@ -82,14 +82,14 @@ export const DIGESTION_WORDINGS = {
   },
 } satisfies SymptomWordings;
 
-const CRAVING = `crave, want, need, fancy, desire, yearn, hanker, longing, =pining, tempted by,
+const CRAVING = `crave|desire|yearn|hanker|longing|need for?, want, fancy, =pining for?, tempted by,
   dying|desperate|gagging|gasping|itching|aching|fiending|feening|keen|mad|appetite|taste for,
   hanging|crying out? for, lusting after, demand, fixated on, on the brain, nothing but,
  
   could|would kill|die for, could|would murder|demolish|devour|inhale|smash, in mood for, jonesing,
   dream about|of, ${CANNOT} stop thinking about|of, ${KEEP}|only think about|of, all i can think about, ${CANNOT} get enough, obsessed with,
   want|need|dying|urge to eat, urge|hungry|screaming|begging for, give|get|bring me, gimme,
-  would give|do anything for, calling name|me, would love, would sell|trade|swap soul|kidney?, ${FEEL} eating,
+  would give|do anything for, calling name|me, would love, would sell|trade|swap soul|kidney? for?, ${FEEL} eating,
   must ${HAVE}, reaching for, fantasising|fantasizing about, could go for`;
 
 const cravingFor = (detail: string) => [{ topic: CRAVING, detail }];

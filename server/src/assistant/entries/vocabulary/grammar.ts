@@ -61,7 +61,7 @@ const NEGATIONS = {
 
 /** Words that show a clause to be something other than a report of the user's own day. */
 const STANCES = {
-  request: `log, add, record, track, mark, note, put, save, enter, register, logging, ${LOG_VERB} me? down, make note,
+  request: `log, add, record, track, mark, note, put, save, enter, register, logging, ${LOG_VERB} me? down, make|take note,
     can|could|would|will you|i|we please? ${LOG_VERB} me? down?,
     want|need|like|forgot|meant to ${LOG_VERB} down?,
     would like|love to ${LOG_VERB}, can|could you please? make note, should ${LOG_VERB},
@@ -181,8 +181,10 @@ export const GRAMMAR = {
     make|scratch that, hang on`,
   noteLead: 'for, on, to, that, saying, that says, to say, :',
   /** The rest of the message is the text of a note. */
-  note: `add|save|leave|write|log|put|make|take|new note, note :, note to self, note for,
-    add|put|write|save it? to|in notes|diary|journal, journal|diary|notes :, note|jot|write down? that`,
+  note: `can|could? you? add|save|leave|write|log|put|new note,
+    can|could? you? add|put|write|save it? to|in notes|diary|journal, journal|diary|notes :`,
+  /** The same, unless the rest is an entry: "make a note that I had cramps". */
+  noteOrEntry: 'can|could? you? make|take note, note :, note to self, note|jot|write down? that',
 };
 
 const wordSet = (words: string) => new Set(words.split(/\s+/));

@@ -27,9 +27,9 @@ export const DAY_PHRASES = {
 
   weekday: `last|past|this? ${WEEKDAY} ${PART_OF_DAY}?, on|last? sat|sun ${PART_OF_DAY}?,
     this past ${WEEKDAY}, ${WEEKDAY} just? gone`,
-  date: `${WEEKDAY}? ${MONTH} #|#th #year?, ${WEEKDAY}? #|#th ${MONTH} #year?, #date,
+  date: `${WEEKDAY}? ${MONTH} #|#th #year?, on|${WEEKDAY}? #|#th ${MONTH} #year?, #date, on|for #/10,
     ${WEEKDAY} last week, last week on? ${WEEKDAY}`,
-  dayOfMonth: `the #th, ${WEEKDAY} #th`,
+  dayOfMonth: `the|on #th, ${WEEKDAY} #th`,
   weekend: 'the|last|all|this weekend, at|over weekend',
   lastDays: `last|past #|few|couple days|nights|mornings, for #|few|couple days|nights,
     #|#th day|days|night|nights|morning|mornings running|straight,

@@ -9,6 +9,7 @@ import type { ContraceptionMethod, ExerciseType, Flow, SymptomId } from '@tidewr
  *     threw|throw   either word
  *     up?           a word that may be left out
  *     # #th #date   a number, an ordinal, a date in digits
+ *     #/10          a score, unless "on" makes it a date
  *     #year         four digits
  *     #name         a word with a capital, other than a weekday
  *     #fever        a feverish temperature, in Celsius or Fahrenheit
