@@ -1,3 +1,4 @@
+import type { CycleSettings } from '../records/profile';
 import { type Framing, readMentions } from './mentions';
 import { type Rule, RULES, type WarningSign } from './rules';
 
@@ -17,3 +18,10 @@ export function findWarningSign(message: string): WarningSign | null {
 
   return RULES.find(applies)?.sign ?? null;
 }
+
+/** Someone who paused for pregnancy has no reason to say so again, so it is said for them. */
+export const signInMessage = (
+  message: string,
+  { pauseReason }: Pick<CycleSettings, 'pauseReason'>,
+): WarningSign | null =>
+  findWarningSign(pauseReason === 'pregnancy' ? `I am pregnant. ${message}` : message);

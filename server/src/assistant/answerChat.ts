@@ -1,5 +1,6 @@
 import {
   EMERGENCY_ADVICE,
+  signInMessage,
   type ChatReply,
   type ChatRequest,
   type EmergencyKind,
@@ -13,7 +14,7 @@ import { askModel } from './model/askModel';
 import type { LanguageModel } from './model/languageModel';
 import { holdsSensitiveTalk, understand } from './questions/followUps';
 import { withReminder } from './reminder';
-import { signInContext, signInMessage } from './warningSigns';
+import { signInContext } from './warningSigns';
 
 const MESSAGES_FOR_MODEL = 6;
 

@@ -1,4 +1,4 @@
-import { findWarningSign, TODAY_ADVICE } from '@tidewren/core';
+import { signInMessage, TODAY_ADVICE } from '@tidewren/core';
 import type { ProposedLog, SymptomId, WarningSign } from '@tidewren/core';
 import type { Reading } from './answers/compose';
 import type { Facts } from './facts';
@@ -8,10 +8,6 @@ const PELVIC_PAIN: SymptomId[] = ['cramps', 'pelvic_pain', 'ovulation_pain', 'se
 
 const isBleedingOrPain = ({ flow, period, symptomIds = [] }: ProposedLog) =>
   flow || period === 'started' || symptomIds.some(id => id === 'clots' || PELVIC_PAIN.includes(id));
-
-/** Someone who paused for pregnancy has no reason to say so again, so it is said for them. */
-export const signInMessage = (message: string, { pauseReason }: Facts): WarningSign | null =>
-  findWarningSign(pauseReason === 'pregnancy' ? `I am pregnant. ${message}` : message);
 
 /** Adds the signs that only show in the entries, or in the message that this one follows up. */
 export function signInContext(
