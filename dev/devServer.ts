@@ -1,11 +1,14 @@
 import { emailRequestSchema } from '@tidewren/core';
+import { createLanguageModel } from '../server/src/assistant/model/languageModel';
 import { createSmtpMailer } from '../server/src/auth/mailer';
 import { buildServer } from '../server/src/buildServer';
 import { openDatabase } from '../server/src/db/database';
 import { readSettings } from '../server/src/settings';
+import { createSpeechEngine } from '../server/src/speech/speechEngine';
 import { prepareDatabase } from './database';
 import { codeWithoutMail } from './logins/seedAccount';
 import { startMailCatcher } from './mailCatcher';
+import { cannedSpeechEngine } from './standIns/speechEngine';
 
 const MAILS_SHOWN = 5;
 
@@ -26,6 +29,8 @@ export async function startDevServer() {
     database,
     mailer: createSmtpMailer(settings),
     apple: null,
+    languageModel: settings.assistant && createLanguageModel(settings.assistant),
+    speechEngine: settings.speech ? createSpeechEngine(settings.speech) : cannedSpeechEngine,
   });
 
   server.get('/dev/mails', () => mail.mails.slice(-MAILS_SHOWN).reverse());

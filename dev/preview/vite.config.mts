@@ -9,6 +9,7 @@ export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   plugins: [react()],
   logLevel: 'warn',
+  envPrefix: ['ASSISTANT_URL', 'SPEECH_URL'],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
   optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },

@@ -2,6 +2,7 @@ import type { ExportFile } from '@tidewren/core';
 import { retry } from 'es-toolkit/function';
 import { codeWithoutMail, seedAccount, type AccountSeed } from '../../dev/logins/seedAccount';
 import { phoneAddress, type LaunchOptions } from '../../dev/preview/phone/launchOptions';
+import { cannedSpeechEngine } from '../../dev/standIns/speechEngine';
 import { anEmail } from '../../dev/testing/factories';
 import { startTestServer } from '../../dev/testing/testServer';
 import { NOW } from '../../dev/testing/today';
@@ -20,7 +21,10 @@ export interface PhoneOptions extends LaunchOptions {
 
 /** The real server on a database of its own, the built app, and Chromium. */
 export async function startStage() {
-  const [server, browser] = await Promise.all([startTestServer(), launchBrowser()]);
+  const [server, browser] = await Promise.all([
+    startTestServer({ speechEngine: cannedSpeechEngine }),
+    launchBrowser(),
+  ]);
   const preview = await servePreview(server.url);
 
   /** A fresh install, in a browser profile of its own. */

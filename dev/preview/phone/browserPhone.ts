@@ -6,6 +6,8 @@ import { scriptedAppleSignIn } from '../../standIns/appleSignIn';
 import { recordingLinks } from '../../standIns/links';
 import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
+import { browserRecorder } from './browserRecorder';
+import { browserSpeaker } from './browserSpeaker';
 import { faultyBackend } from './faultyBackend';
 import type { LaunchOptions } from './launchOptions';
 
@@ -29,6 +31,8 @@ export function createBrowserPhone({ now, link }: LaunchOptions) {
     keychain: browserKeychain,
     links: recordingLinks(link),
     locale: browserLocale(),
+    recorder: browserRecorder(),
+    speaker: browserSpeaker,
     storage: createAsyncStorage('tidewren'),
   };
 }

@@ -11,3 +11,7 @@ main {
 * {
   scrollbar-width: none;
 }
+/* A phone's multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -5,6 +5,7 @@ import { TEST_LOGINS } from '../../logins/testLogins';
 import { phoneAddress, type LaunchOptions } from '../phone/launchOptions';
 import { SWITCH_NAMES, SWITCHES, type SwitchName } from '../phone/switches';
 import { Checkbox } from './Checkbox';
+import { Engines } from './Engines';
 import { Inbox } from './Inbox';
 
 /** The phone frame and the controls beside it. None of this is part of the app. */
@@ -60,6 +61,7 @@ export function Workbench() {
           <Checkbox label="Text at 200%" onChange={changeTextSize} />
         </div>
         <button onClick={() => restart()}>Restart the app</button>
+        <Engines />
         <Inbox onOpenLink={link => phoneWindow()?.phone.links.deliver(link)} />
       </aside>
     </>
