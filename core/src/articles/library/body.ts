@@ -22,6 +22,7 @@ export const BODY_ARTICLES: Article[] = [
       'watery discharge',
       'clear stretchy goo',
       'I feel dry down there',
+      'dryness',
     ],
     symptomIds: [
       'discharge_dry',

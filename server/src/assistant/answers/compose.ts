@@ -36,7 +36,7 @@ const ANSWERERS: Record<Kind, Answerer> = {
 // prettier-ignore
 const SAME_AS_ADVICE = [
   'emergency-contraception', 'bleeding-in-pregnancy', 'pelvic-pain', 'long-periods', 'spotting',
-  'clots', 'missed-periods', 'irregular-periods',
+  'clots', 'heavy-periods', 'missed-periods', 'irregular-periods',
 ];
 
 /** All that was read from one message. */

@@ -13,6 +13,12 @@ export const CONVERSATION = {
     text: paragraphs('Hi! How are you feeling today?', facts.estimate && phaseInsight(facts).text),
   }),
   thanks: saying("You're welcome. I'm here whenever you want to ask or log something."),
+  roughDay: saying(
+    "I'm sorry, that sounds hard. If you tell me how you feel, in your body or your mood, I can log it or suggest what might help.",
+  ),
+  complaint: saying(
+    'Sorry, I do get things wrong. Try asking in other words, or take it to a pharmacist, nurse or doctor.',
+  ),
   goodbye: saying('Take care. Talk soon.'),
   assent: saying("Okay. Tell me if there's anything else you'd like to ask or log."),
   abilities: ({ message }, facts) => ({
@@ -39,7 +45,7 @@ export const CONVERSATION = {
 
 /** For a message that is no known kind of question and matches no article. */
 export const noAnswer: Answerer = ({ says, isFollowUp, isAsking }) => {
-  if (isFollowUp && (says('help') || says('regular'))) {
+  if (isFollowUp && !says('health') && (says('help') || says('regular'))) {
     return { text: "Tell me which symptom or topic you mean, and I'll do my best." };
   }
   if (says('health')) {

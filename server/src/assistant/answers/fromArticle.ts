@@ -1,6 +1,7 @@
 import { sentences, type Article } from '@tidewren/core';
 import type { Facts } from '../facts';
 import { termsOf } from '../guidance/search';
+import { EVERYDAY_WORDS } from '../guidance/stopWords';
 import type { Question } from '../questions/readQuestion';
 import { bullets, paragraphs, type Answer } from './answer';
 import { personalRemark } from './personalRemarks';
@@ -26,9 +27,11 @@ function summaryFor({ summary }: Article, { says }: Question): string {
     : summary.replace(/^Yes, (.)/, (_, initial: string) => initial.toUpperCase());
 }
 
-/** How many of the question's words a sentence holds, beyond those in the article's title. */
-function closeness(text: string, { title }: Article, { message }: Question): number {
-  const [general, own] = [termsOf(`${title} before a period`), termsOf(text)];
+/** How many of the question's words a sentence holds, beyond those that name the subject. */
+function closeness(text: string, { title, askedAs }: Article, { message }: Question): number {
+  const keyWords = askedAs.filter(phrasing => !phrasing.includes(' '));
+  const general = termsOf([title, ...keyWords, EVERYDAY_WORDS].join(' '));
+  const own = termsOf(text);
   return termsOf(message).filter(term => own.includes(term) && !general.includes(term)).length;
 }
 
@@ -65,7 +68,7 @@ function fittedToQuestion(article: Article, question: Question, facts: Facts): s
       sentences(IN_PREGNANCY, isAboutSymptom && seekCare),
     );
   }
-  if (says('care') && seekCare) {
+  if (seekCare && says('care')) {
     return paragraphs(seekCare, !isFollowUp && summary, remark);
   }
   if ((says('help') && isAboutSymptom) || (isFollowUp && !says('why') && !says('regular'))) {
@@ -74,7 +77,9 @@ function fittedToQuestion(article: Article, question: Question, facts: Facts): s
   if (fit(tips[0]) > fit(summary) && !says('why') && !isAboutSymptom) {
     return paragraphs(tips[0], summary, remark, seekCare);
   }
-  const opening = isAboutSymptom && says('why') ? [remark, summary] : [summary, remark];
+  // Someone who feels low needs kindness before counts.
+  const leadsWithCounts = isAboutSymptom && says('why') && article.id !== 'low-mood';
+  const opening = leadsWithCounts ? [remark, summary] : [summary, remark];
   return paragraphs(...opening, bullets(tips.slice(0, TIPS_BESIDE_SUMMARY)), seekCare);
 }
 

@@ -110,7 +110,7 @@ export const loggedLately = withLogs(({ logs, when, days }, { field }) => {
     const entries = logs.flatMap(listEntries);
     return entries.length > 0
       ? paragraphs(`Here is what you logged ${when}:`, bullets(entries))
-      : `You didn't log anything that I can see ${when}. Tell me how the day went and I can add some.`;
+      : `I don't see anything in your log ${when}. Tell me how the day went and I can add some.`;
   }
   if (field) {
     const counted = tally(loggablesOf(field), logs);

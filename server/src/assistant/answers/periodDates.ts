@@ -98,7 +98,7 @@ export const nextPeriod = withEstimate((estimate, { days, says }, facts) => {
 
 function describeLastPeriod({ lastStart, periodLength, periodState }: Estimate, today: Day) {
   const ending = {
-    ended: `It lasted ${spellCount(periodLength, 'day')}.`,
+    ended: `It lasted ${spellCount(periodLength, 'day')}, until ${spellDay(addDays(lastStart, periodLength - 1))}.`,
     open: "You haven't logged its end yet.",
     autoClosed: 'Its end was never logged, and you can add that in Calendar.',
   };

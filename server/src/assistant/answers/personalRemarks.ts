@@ -1,4 +1,4 @@
-import { addDays, CYCLE_PHASES, isEvent, sentences, spellList } from '@tidewren/core';
+import { addDays, CYCLE_PHASES, isEvent, sentences, spellCount, spellList } from '@tidewren/core';
 import { symptomNoun, TOO_LITTLE_HISTORY, typicalInPhaseSentence } from '@tidewren/core';
 import type { Article, SymptomId } from '@tidewren/core';
 import type { Facts } from '../facts';
@@ -8,7 +8,7 @@ import { LATELY } from './answer';
 import { ownCycleLengths } from './lengths';
 import { LIFESTYLE, tally } from './logs';
 import { symptomHistory, typicalBeforePeriods } from './patterns';
-import { periodStatus } from './periodDates';
+
 import { whereYouAre } from './phases';
 
 type Remark = (facts: Facts) => string | false | null | undefined;
@@ -55,9 +55,10 @@ const aboutStressAndTravel: Remark = ({ recentLogs, isKnown }) => {
   return isKnown && `You logged ${counted || 'no stress or travel'} ${LATELY}.`;
 };
 
-/** Never the opposite: "you are not late" would reassure from the calendar. */
-const ifLate: Remark = facts =>
-  facts.estimate?.status === 'late' && periodStatus(facts.estimate, facts);
+/** Never "not late" or "within your range": to a pregnancy worry, those would be reassurance. */
+const ifLate: Remark = ({ estimate }) =>
+  estimate?.status === 'late' &&
+  `By your logs, your period is **${spellCount(estimate.daysLate, 'day')}** past its estimate.`;
 
 const beforePeriod: Remark = ({ counts }) => counts && typicalBeforePeriods(counts);
 

@@ -37,20 +37,21 @@ export function whereYouAre(facts: Facts): string | undefined {
     : `You're on **day ${cycleDay}**, in ${yourPhase(phase, facts)} by my estimate.`;
 }
 
-/** Once the estimated day has come, there is no phase to name until the period is logged. */
+/** Once the estimated day has come, nothing further is predicted until the period is logged. */
 function whileWaiting(estimate: Estimate, facts: Facts): Answer {
-  const isCurrent = estimate.status !== 'outOfDate';
+  const { text, articleId } = phaseInsight(facts);
+  if (estimate.status === 'outOfDate') {
+    return { text, articleId };
+  }
+  const position =
+    whereYouAre(facts) ??
+    `You're on **day ${estimate.cycleDay}**, and I can't name a phase until your period starts.`;
   return {
     text: paragraphs(
-      sentences(
-        isCurrent && `You're on **day ${estimate.cycleDay}**.`,
-        periodStatus(estimate, facts),
-      ),
-      isCurrent &&
-        facts.counts &&
-        `Here is what your periods tend to bring. ${typicalInPhaseSentence('menstrual', facts)}`,
+      sentences(position, periodStatus(estimate, facts)),
+      facts.counts && typicalInPhaseSentence('menstrual', facts),
     ),
-    articleId: phaseInsight(facts).articleId,
+    articleId,
   };
 }
 

@@ -29,10 +29,14 @@ const twoDigits = (value: number | string | null | undefined) => String(value).p
 const dayOf = (date: ParsedComponents): Day =>
   `${date.get('year')}-${twoDigits(date.get('month'))}-${twoDigits(date.get('day'))}`;
 
+const namesMoreThanATime = ({ text, start }: ParsedResult) =>
+  start.isCertain('month') || start.isCertain('weekday') || /^this /i.test(text);
+
+const mondayOf = (day: Day): Day => addDays(day, -((weekdayOf(day) + 6) % 7));
+
 function rangeOf({ text, start, end }: ParsedResult, today: Day, isPast: boolean): DayRange {
   const read = dayOf(start);
   const day = isPast && read > today && start.isCertain('weekday') ? addDays(read, -7) : read;
-  const monday = addDays(day, -((weekdayOf(day) + 6) % 7));
 
   if (end) {
     return { first: day, last: dayOf(end) };
@@ -41,11 +45,11 @@ function rangeOf({ text, start, end }: ParsedResult, today: Day, isPast: boolean
     return day < today ? { first: addDays(day, 1), last: today } : { first: today, last: day };
   }
   if (/weekend/i.test(text)) {
-    return { first: addDays(monday, 5), last: addDays(monday, 6) };
+    return { first: addDays(mondayOf(day), 5), last: addDays(mondayOf(day), 6) };
   }
   if (/^(this|next|last) week$/i.test(text)) {
     // chrono puts "this week" on its Sunday, which would belong to the week before.
-    const first = /this/i.test(text) ? addDays(today, -((weekdayOf(today) + 6) % 7)) : monday;
+    const first = mondayOf(/this/i.test(text) ? today : day);
     return { first, last: addDays(first, 6) };
   }
   if (start.isCertain('month') && !start.isCertain('day')) {
@@ -69,6 +73,6 @@ export function namedDays(message: string, today: Day, isPast: boolean): DayRang
   const found = en.casual
     .parse(text, reference, { forwardDate: !isPast })
     .filter(result => !NOT_A_DAY.test(result.text) && isDay(dayOf(result.start)))
-    .find(({ start }) => start.isCertain('month') || start.isCertain('weekday'));
+    .find(namesMoreThanATime);
   return found ? rangeOf(found, today, isPast) : nearestDayOfMonth(message, today, isPast);
 }

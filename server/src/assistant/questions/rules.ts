@@ -48,6 +48,7 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
     unless: ['isPregnant'],
   },
   { articleId: 'safe-days', when: [['unprotected', 'planning']], unless: ['past', 'pregnancy'] },
+  { articleId: 'safe-days', when: [['plansSex']], unless: ['isPregnant', 'condition', 'iud'] },
   { articleId: 'iud-bleeding', when: [['iud', 'late']] },
   {
     articleId: 'hormonal-contraception',
@@ -90,15 +91,15 @@ export const KIND_RULES = [
   { kind: 'settingsHelp', when: [['settingsHelp']] },
   { kind: 'loggingHelp', when: [['loggingHelp']] },
   { kind: 'pillLogged', when: [['pillLogged']], unless: ['sex', 'pregnancy'] },
-  { kind: 'fertileWindow', when: [['ownFertileDays']], unless: ['pattern'] },
+  { kind: 'fertileWindow', when: [['ownFertileDays']], unless: ['pattern', 'howToTell'] },
   { kind: 'lateness', when: [['late']] },
   { kind: 'accuracy', when: [['accuracy']], unless: ['fertility'] },
   { kind: 'normalCycle', when: [['normalCycle']] },
-  { kind: 'periodEnd', when: [['periodEnd']], unless: ['untilPeriod'] },
+  { kind: 'periodEnd', when: [['periodEnd']], unless: ['untilPeriod', 'past'] },
   { kind: 'nextPeriod', when: [['untilPeriod']], unless: ['pattern'] },
   { kind: 'cycleLength', when: [['cycleLength']] },
   { kind: 'periodLength', when: [['periodLength']] },
-  { kind: 'nextPeriod', when: [['nextPeriod'], ['periodOnDay']] },
+  { kind: 'nextPeriod', when: [['nextPeriod'], ['periodOnDay']], unless: ['why'] },
   { kind: 'lastPeriod', when: [['lastPeriod']] },
   { kind: 'pattern', when: [['pattern']], unless: ['why', 'help'] },
   { kind: 'expect', when: [['expect']] },
@@ -118,7 +119,14 @@ export const LOOSE_KIND_RULES: (Rule & { kind: Kind })[] = [
 ];
 
 /** These count only when the message holds nothing else to answer. */
-export const SMALL_TALK = ['thanks', 'greeting', 'goodbye', 'assent'] as const satisfies Concept[];
+export const SMALL_TALK = [
+  'roughDay',
+  'complaint',
+  'thanks',
+  'greeting',
+  'goodbye',
+  'assent',
+] as const satisfies Concept[];
 
 export type Kind = (typeof KIND_RULES)[number]['kind'] | (typeof SMALL_TALK)[number];
 
@@ -154,7 +162,7 @@ export const SENSITIVE_SUBJECTS: (Rule & { articleIds: string[] })[] = [
     articleIds: ['hormonal-contraception', 'choosing-contraception', 'missed-pills', 'pain-relief'],
   },
   { when: [['contraception']], articleIds: ['choosing-contraception'] },
-  { when: [['medicine'], ['dose']], articleIds: ['pain-relief'] },
+  { when: [['medicine'], ['dose']], unless: ['withoutMedicine'], articleIds: ['pain-relief'] },
   {
     when: [['condition'], ['diagnosis']],
     // prettier-ignore
@@ -165,6 +173,7 @@ export const SENSITIVE_SUBJECTS: (Rule & { articleIds: string[] })[] = [
   },
   {
     when: [['sex']],
+    unless: ['insertedProduct'],
     articleIds: ['could-i-be-pregnant', 'pelvic-pain', 'spotting', 'sex-drive', 'fertile-window'],
   },
   { when: [['longBleeding']], articleIds: ['long-periods'] },
