@@ -1,4 +1,5 @@
 import { calendarScenes } from './calendar';
+import { chatScenes } from './chat';
 import { gettingInScenes } from './gettingIn';
 import { logScenes } from './log';
 import type { Scenes } from './scene';
@@ -7,6 +8,7 @@ import { todayScenes } from './today';
 
 export const SCENES: Scenes = {
   ...calendarScenes,
+  ...chatScenes,
   ...gettingInScenes,
   ...logScenes,
   ...settingsScenes,
