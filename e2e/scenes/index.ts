@@ -1,6 +1,7 @@
 import { calendarScenes } from './calendar';
 import { chatScenes } from './chat';
 import { gettingInScenes } from './gettingIn';
+import { insightsScenes } from './insights';
 import { logScenes } from './log';
 import type { Scenes } from './scene';
 import { settingsScenes } from './settings';
@@ -10,6 +11,7 @@ export const SCENES: Scenes = {
   ...calendarScenes,
   ...chatScenes,
   ...gettingInScenes,
+  ...insightsScenes,
   ...logScenes,
   ...settingsScenes,
   ...todayScenes,

@@ -33,6 +33,7 @@ export function createDateFormats(languageTag: string, thisYear: number) {
 
   const dayAndMonth = speller({ day: 'numeric', month: 'short' });
   const short = daySpeller({ month: 'short' });
+  const dayMonthAndYear = speller({ day: 'numeric', month: 'short', year: 'numeric' });
   const monthAndYear = speller({ month: 'long', year: 'numeric' });
   const shortMonth = speller({ month: 'short' });
   const weekdayInitial = speller({ weekday: 'narrow' });
@@ -59,6 +60,10 @@ export function createDateFormats(languageTag: string, thisYear: number) {
     range: rangeEndingIn(short),
     /** As `range`, for days near today, so never with the year. */
     nearRange: rangeEndingIn(dayAndMonth),
+    /** 22 Mar 2027, in this year too */
+    withYear: dayMonthAndYear,
+    /** 14 Sep 2026 – 22 Mar 2027. For many months, where each end needs its year. */
+    span: (first: Day, last: Day) => `${dayMonthAndYear(first)} – ${dayMonthAndYear(last)}`,
     /** March 2027 */
     month: (month: Month) => monthAndYear(`${month}-01`),
     /** Mar */

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SummaryScreen } from '../screens/summary/SummaryScreen';
 import type { MainRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -10,6 +11,7 @@ export function MainNavigator() {
     <Main.Navigator screenOptions={{ headerShown: false }}>
       <Main.Screen name="Tabs" component={TabNavigator} />
       <Main.Screen name="Settings" component={SettingsScreen} />
+      <Main.Screen name="Summary" component={SummaryScreen} />
     </Main.Navigator>
   );
 }

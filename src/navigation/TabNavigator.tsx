@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
+import { InsightsScreen } from '../screens/insights/InsightsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -32,6 +33,7 @@ export function TabNavigator() {
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />
       <Tab.Screen name="Chat" component={ChatScreen} />
+      <Tab.Screen name="Insights" component={InsightsScreen} />
     </Tab.Navigator>
   );
 }

@@ -11,6 +11,7 @@ export type TabRoutes = {
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Settings: undefined;
+  Summary: undefined;
 };
 
 declare global {

@@ -4,10 +4,12 @@ import { catalog } from './catalog';
 import { chat } from './chat';
 import { common } from './common';
 import { estimate } from './estimate';
+import { insights } from './insights';
 import { log } from './log';
 import { onboarding } from './onboarding';
 import { periods } from './periods';
 import { settings } from './settings';
+import { summary } from './summary';
 import { sync } from './sync';
 import { today } from './today';
 
@@ -18,10 +20,12 @@ export const en = {
   chat,
   common,
   estimate,
+  insights,
   log,
   onboarding,
   periods,
   settings,
+  summary,
   sync,
   today,
 };
