@@ -1,22 +1,15 @@
-import {
-  EMERGENCY_ADVICE,
-  signInMessage,
-  type ChatReply,
-  type ChatRequest,
-  type EmergencyKind,
-} from '@tidewren/core';
+import { EMERGENCY_ADVICE, signInMessage } from '@tidewren/core';
+import type { ChatReply, ChatRequest, EmergencyKind } from '@tidewren/core';
 import { paragraphs, type Answer } from './answers/answer';
 import { composeAnswer, isOnlyEntries, type Reading } from './answers/compose';
 import { offerToLog } from './answers/entryReply';
 import { readEntries } from './entries';
-import { gatherFacts } from './facts';
-import { askModel } from './model/askModel';
+import { gatherFacts, type Facts } from './facts';
+import { askModel, type ModelAnswer } from './model/askModel';
 import type { LanguageModel } from './model/languageModel';
 import { holdsSensitiveTalk, understand } from './questions/followUps';
 import { withReminder } from './reminder';
 import { signInContext } from './warningSigns';
-
-const MESSAGES_FOR_MODEL = 6;
 
 const emergencyReply = (kind: EmergencyKind, text = EMERGENCY_ADVICE[kind]): ChatReply => ({
   text,
@@ -32,18 +25,35 @@ const replyWith = ({ text, articleId }: Answer, reading: Reading): ChatReply => 
   articleId,
 });
 
-const isOpenQuestion = (reading: Reading) =>
-  !reading.sign &&
-  !reading.question.kind &&
-  !reading.question.isSensitive &&
-  !isOnlyEntries(reading);
+/** Whatever has one right answer, or could falsely reassure, is kept from the model. */
+function mayAskModel(reading: Reading, { pauseReason, history, today }: Facts): boolean {
+  const { sign, question } = reading;
+  const hasOneAnswer = sign || question.kind || isOnlyEntries(reading);
+  const isSensitive = question.isSensitive || pauseReason === 'pregnancy';
+  return !hasOneAnswer && !isSensitive && !holdsSensitiveTalk(history, today);
+}
+
+function replyFromModel(answer: ModelAnswer, reading: Reading, facts: Facts): ChatReply {
+  if (answer.emergency) {
+    return emergencyReply(answer.emergency);
+  }
+  const entries = reading.entries.length > 0 ? reading.entries : answer.entries;
+  const withEntries = { ...reading, entries };
+  if (!answer.text || isOnlyEntries(withEntries)) {
+    return replyWith(composeAnswer(withEntries, facts), withEntries);
+  }
+  const { article } = reading.question;
+  // When to see someone is never left to the model.
+  const text = paragraphs(answer.text, article?.seekCare, offerToLog(entries));
+  return replyWith({ text, articleId: article?.id }, withEntries);
+}
 
 /** The pipeline behind POST /chat. docs/assistant.md walks through its steps. */
 export async function answerChat(
   request: ChatRequest,
   model: LanguageModel | null,
 ): Promise<ChatReply> {
-  const { message, today, history = [] } = request;
+  const { message, today } = request;
   const facts = gatherFacts(request);
 
   const ownSign = signInMessage(message, facts);
@@ -52,35 +62,14 @@ export async function answerChat(
   }
 
   const entries = readEntries(message, today);
-  const question = understand(message, history, today);
-  const sign = signInContext({ question, entries, sign: ownSign }, history, facts);
+  const question = understand(message, facts.history, today);
+  const sign = signInContext({ question, entries, sign: ownSign }, facts);
   if (sign?.level === 'emergency') {
     return emergencyReply(sign.kind, sign.advice);
   }
 
   const reading = { question, entries, sign };
-  const composed = composeAnswer(reading, facts);
-  const recent = history.slice(-MESSAGES_FOR_MODEL);
-  if (
-    !model ||
-    !isOpenQuestion(reading) ||
-    facts.pauseReason === 'pregnancy' ||
-    holdsSensitiveTalk(recent, today)
-  ) {
-    return replyWith(composed, reading);
-  }
-
-  const written = await askModel(model, { question, history: recent, facts });
-  if (written.emergency) {
-    return emergencyReply(written.emergency);
-  }
-  if (entries.length === 0 && written.entries.length > 0) {
-    const withEntries = { ...reading, entries: written.entries };
-    return replyWith(composeAnswer(withEntries, facts), withEntries);
-  }
-  // When to see someone is never left to the model.
-  const text =
-    written.text &&
-    paragraphs(written.text, question.article?.seekCare, entries.length > 0 && offerToLog(entries));
-  return replyWith({ ...composed, text: text ?? composed.text }, reading);
+  return model && mayAskModel(reading, facts)
+    ? replyFromModel(await askModel(model, question, facts), reading, facts)
+    : replyWith(composeAnswer(reading, facts), reading);
 }

@@ -2,7 +2,6 @@ import { signInMessage, TODAY_ADVICE } from '@tidewren/core';
 import type { ProposedLog, SymptomId, WarningSign } from '@tidewren/core';
 import type { Reading } from './answers/compose';
 import type { Facts } from './facts';
-import type { History } from './questions/followUps';
 
 const PELVIC_PAIN: SymptomId[] = ['cramps', 'pelvic_pain', 'ovulation_pain', 'severe_pain'];
 
@@ -12,13 +11,12 @@ const isBleedingOrPain = ({ flow, period, symptomIds = [] }: ProposedLog) =>
 /** Adds the signs that only show in the entries, or in the message that this one follows up. */
 export function signInContext(
   { question, entries, sign }: Reading,
-  history: History,
   facts: Facts,
 ): WarningSign | null {
   if (facts.pauseReason === 'pregnancy' && entries.some(isBleedingOrPain)) {
     return { level: 'today', advice: TODAY_ADVICE.pregnancy };
   }
-  const previous = history.findLast(({ role }) => role === 'user');
+  const previous = facts.history.findLast(({ role }) => role === 'user');
   const followsUp = previous && question.isFollowUp && entries.length === 0;
   return sign ?? (followsUp ? signInMessage(previous.text, facts) : null);
 }

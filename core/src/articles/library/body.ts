@@ -23,6 +23,7 @@ export const BODY_ARTICLES: Article[] = [
       'clear stretchy goo',
       'I feel dry down there',
       'dryness',
+      'white stuff in my pants',
     ],
     symptomIds: [
       'discharge_dry',

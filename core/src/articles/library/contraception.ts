@@ -184,6 +184,7 @@ export const CONTRACEPTION_ARTICLES: Article[] = [
       'how do I get birth control',
       'how do I avoid pregnancy',
       'can I get pregnant from protected sex',
+      'how effective is it',
     ],
     symptomIds: ['sex_protected'],
     phases: [],

@@ -31,6 +31,8 @@ export const FOOD_ARTICLES: Article[] = [
       'snacks',
       'fasting',
       'how much water should I drink',
+      'dairy',
+      'spicy food',
     ],
     symptomIds: [],
     phases: ['menstrual', 'follicular', 'ovulatory', 'luteal'],

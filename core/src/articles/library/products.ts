@@ -102,6 +102,7 @@ export const PRODUCT_ARTICLES: Article[] = [
       'leaking',
       'stains',
       'how to get blood out of jeans or clothes',
+      'what if my period starts at school',
     ],
     symptomIds: [],
     phases: ['menstrual'],

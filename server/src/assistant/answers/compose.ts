@@ -75,7 +75,7 @@ function afterAdvice({ level }: WarningSign, question: Question, facts: Facts): 
 /** The reply that needs no model: from fixed advice, the user's facts and the articles. */
 export function composeAnswer(reading: Reading, facts: Facts): Answer {
   const { question, entries, sign } = reading;
-  const offer = entries.length > 0 && offerToLog(entries);
+  const offer = offerToLog(entries);
   if (sign) {
     const answer = afterAdvice(sign, question, facts);
     return { ...answer, text: paragraphs(sign.advice, answer?.text, offer) };

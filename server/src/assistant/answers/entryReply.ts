@@ -24,10 +24,12 @@ const NEUTRAL: SymptomId[] = [
   ),
 ];
 
-export const offerToLog = (entries: ProposedLog[]): string =>
-  entries.length > 1
-    ? 'Confirm each day below to add it to your log.'
-    : 'Confirm below to add this to your log.';
+export function offerToLog({ length }: ProposedLog[]): string | undefined {
+  if (length > 1) {
+    return 'Confirm each day below to add it to your log.';
+  }
+  return length === 1 ? 'Confirm below to add this to your log.' : undefined;
+}
 
 function sympathy(symptoms: SymptomId[], entries: ProposedLog[]): string {
   const felt = symptoms.filter(id => !isEvent(id) && !NEUTRAL.includes(id));

@@ -20,7 +20,7 @@ const HARD_ALONE = [
   'pain-relief', 'unusual-discharge', 'do-i-have-a-condition', 'endometriosis', 'pcos', 'pmdd', 'stis',
 ];
 
-/** A summary's "Yes" answers "Can I...?". To "Is it safe to...?" it could say the wrong thing. */
+/** A summary's "Yes" answers "Can I get pregnant?". It must never seem to answer "Is it safe?". */
 function summaryFor({ summary }: Article, { says }: Question): string {
   return says('whetherPossible')
     ? summary

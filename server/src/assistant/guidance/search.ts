@@ -50,7 +50,7 @@ const weigh = (terms: string[]) => sum(terms.map(term => WEIGHTS.get(term) ?? ra
 
 const EVERYDAY_TERMS = termsOf(EVERYDAY_WORDS);
 
-const isTelling = (term: string) => !EVERYDAY_TERMS.includes(term);
+export const isTelling = (term: string) => !EVERYDAY_TERMS.includes(term);
 
 /** How one article's passages answer to the question's terms. */
 function judge(results: SearchResult[], terms: string[]) {

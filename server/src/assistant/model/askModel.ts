@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { callEngine } from '../../engine';
 import { gatherByDay } from '../entries/proposals';
 import { firstRecentDay, type Facts } from '../facts';
-import type { History } from '../questions/followUps';
+
 import type { Question } from '../questions/readQuestion';
 import { isUsable } from './checkText';
 import type { LanguageModel, ModelMessage } from './languageModel';
@@ -58,14 +58,15 @@ function toProposals(entries: z.infer<typeof entrySchema>[], today: Day): Propos
 
 export async function askModel(
   model: LanguageModel,
-  { question, history, facts }: { question: Question; history: History; facts: Facts },
+  question: Question,
+  facts: Facts,
 ): Promise<ModelAnswer> {
   // A question is not an entry, however sure a model is.
   const mayProposeEntries = !question.isAsking;
   const grounding = groundingFor(question, facts);
   const messages: ModelMessage[] = [
     { role: 'system', content: systemPrompt(grounding, mayProposeEntries) },
-    ...history.map(({ role, text }) => ({ role, content: text })),
+    ...facts.history.map(({ role, text }) => ({ role, content: text })),
     { role: 'user', content: question.message },
   ];
   const schema = z.toJSONSchema(mayProposeEntries ? answerWithEntriesSchema : answerSchema);

@@ -52,3 +52,9 @@ test('an unrelated question does not inherit the topic', async () => {
 test('a follow-up to nothing asks what is meant', async () => {
   expect((await lastReplyIn('and what helps with that?')).text).toMatch(/^Tell me which/);
 });
+
+test('asking about the days outside the fertile window gets "no day is safe"', async () => {
+  const { text } = await lastReplyIn('When am I fertile?', 'so the other days are ok?');
+
+  expect(text).toMatch(/^No day is safe/);
+});

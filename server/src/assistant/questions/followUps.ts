@@ -1,13 +1,12 @@
 import { ARTICLES, CYCLE_PHASES, findArticle, findWarningSign } from '@tidewren/core';
-import type { Article, ChatRequest, Day } from '@tidewren/core';
+import type { Article, Day } from '@tidewren/core';
 import { mentionedSymptoms } from '../entries';
-import { articleForSymptom, termsOf } from '../guidance/search';
+import type { History } from '../facts';
+import { articleForSymptom, isTelling, termsOf } from '../guidance/search';
 import { namedDays } from './namedDays';
 import { readQuestion, type Question } from './readQuestion';
 import { SMALL_TALK, type Kind } from './rules';
 import { readConcepts, type Concept } from './vocabulary';
-
-export type History = NonNullable<ChatRequest['history']>;
 
 /** With more words of its own than this, a message has moved on to something else. */
 const MOST_TERMS_IN_FOLLOW_UP = 2;
@@ -21,6 +20,13 @@ const KINDS_ABOUT_LOGS: (Kind | undefined)[] = [
   'lastLogged',
   'lately',
 ];
+
+/** The worry that tends to lie behind a question, which "so is that okay?" then asks about. */
+const ARTICLE_BEHIND: Partial<Record<Kind, string>> = {
+  fertileWindow: 'safe-days',
+  lateness: 'late-period',
+  pillLogged: 'missed-pills',
+};
 
 const isSmallTalk = ({ kind }: Question) => SMALL_TALK.some(other => other === kind);
 
@@ -47,11 +53,11 @@ function previousQuestion(history: History, today: Day): Question | undefined {
 /** "What helps with that?" after a reply that gave an article or named a symptom. */
 function aboutLastReply(own: Question, history: History): Question {
   const reply = history.findLast(({ role }) => role === 'assistant')?.text ?? '';
-  const phase = own.says('meaning') ? CYCLE_PHASES.find(readConcepts(reply)) : undefined;
-  const article =
-    quotedArticle(reply) ??
-    findArticle(`phase-${phase}`) ??
-    mentionedSymptoms(reply).map(articleForSymptom).find(Boolean);
+  const phase = own.says('meaning') && CYCLE_PHASES.find(readConcepts(reply));
+  const named = phase
+    ? findArticle(`phase-${phase}`)
+    : mentionedSymptoms(reply).map(articleForSymptom).find(Boolean);
+  const article = quotedArticle(reply) ?? named;
   return { ...own, article, isFollowUp: true, isSensitive: own.isSensitive || article?.verbatim };
 }
 
@@ -65,6 +71,7 @@ function askAgain(previous: Question, own: Question, today: Day): Question {
     says: own.says,
     isAsking: own.isAsking,
     isPressing: false,
+    isSensitive: previous.isSensitive || own.isSensitive,
     isFollowUp: true,
     symptoms,
     field,
@@ -89,26 +96,23 @@ function borrowsQuestion(previous: Question, own: Question): boolean {
   const isAboutLogs = previous.kind === 'pattern' || previous.kind === 'lastLogged';
   return own.symptoms.length > 0
     ? isAboutLogs && !asksForGuidance(own)
-    : own.says('care') && Boolean(previous.article);
+    : Boolean(previous.article) && (own.says('care') || !termsOf(own.message).some(isTelling));
 }
 
 /** A message with no topic of its own, after a question about the user's dates or logs. */
 function afterOwnFacts(previous: Question, own: Question, history: History, today: Day): Question {
   const { kind } = previous;
-  if (kind === 'lateness') {
-    return {
-      ...askAgain(previous, own, today),
-      kind: undefined,
-      article: findArticle('late-period'),
-    };
-  }
   if (own.says('regular') && (kind === 'cycleLength' || kind === 'periodLength')) {
     return { ...own, kind: 'normalCycle' };
   }
   if (kind === 'nextPeriod' && (own.says('doubtsIt') || own.says('why'))) {
     return { ...own, kind: 'accuracy' };
   }
-  return asksForGuidance(own) ? aboutLastReply(own, history) : askAgain(previous, own, today);
+  if (asksForGuidance(own)) {
+    return aboutLastReply(own, history);
+  }
+  const changesSomething = own.days || own.field || own.stretch || own.says('theOneAfter');
+  return changesSomething ? askAgain(previous, own, today) : own;
 }
 
 /** Reads a message in the light of the conversation before it. */
@@ -120,6 +124,10 @@ export function understand(message: string, history: History, today: Day): Quest
   const previous = previousQuestion(history, today);
   if (previous?.isSensitive && previous.article) {
     return afterSensitiveArticle(previous, own, today);
+  }
+  const behindIt = previous?.kind && ARTICLE_BEHIND[previous.kind];
+  if (behindIt && !hasTopic(own) && (own.says('pushesBack') || asksForGuidance(own))) {
+    return { ...own, article: findArticle(behindIt), isSensitive: true };
   }
   if (own.kind || !leansBack(own) || termsOf(message).length > MOST_TERMS_IN_FOLLOW_UP) {
     return own;

@@ -28,7 +28,7 @@ export type LogField = (typeof LOG_FIELDS)[number];
 interface Topic {
   kind?: Kind;
   article?: Article;
-  /** A rule named the article, so it is due even when the message asks nothing. */
+  /** It needs an answer even when the message asks nothing: "I missed two pills". */
   isPressing?: boolean;
   /** No model may answer it. */
   isSensitive?: boolean;
@@ -79,7 +79,8 @@ function findTopic(message: string, says: Says, symptoms: SymptomId[]): Topic {
     return { article, isSensitive };
   }
   const looseKind = firstRule(LOOSE_KIND_RULES, says)?.kind ?? SMALL_TALK.find(says);
-  return looseKind ? { kind: looseKind } : { isSensitive };
+  // What is not understood and is about a partner may be sex in words that no list holds.
+  return looseKind ? { kind: looseKind } : { isSensitive: isSensitive || says('partner') };
 }
 
 /** Reads one message by itself, with no regard to the conversation. */

@@ -90,7 +90,7 @@ export const KIND_RULES = [
   { kind: 'privacy', when: [['privacy']] },
   { kind: 'settingsHelp', when: [['settingsHelp']] },
   { kind: 'loggingHelp', when: [['loggingHelp']] },
-  { kind: 'pillLogged', when: [['pillLogged']], unless: ['sex', 'pregnancy'] },
+  { kind: 'pillLogged', when: [['pillLogged']], unless: ['sex', 'pregnancy', 'reassurance'] },
   { kind: 'fertileWindow', when: [['ownFertileDays']], unless: ['pattern', 'howToTell'] },
   { kind: 'lateness', when: [['late']] },
   { kind: 'accuracy', when: [['accuracy']], unless: ['fertility'] },
@@ -106,7 +106,11 @@ export const KIND_RULES = [
   { kind: 'phase', when: [['phase']], unless: ['meals', 'exercise'] },
   { kind: 'loggedOnDay', when: [['loggedOnDay']] },
   { kind: 'lately', when: [['lately']], unless: ['why', 'help'] },
-  { kind: 'lastLogged', when: [['lastLogged']], unless: ['why', 'pregnancy', 'dose'] },
+  {
+    kind: 'lastLogged',
+    when: [['lastLogged']],
+    unless: ['why', 'pregnancy', 'dose', 'reassurance'],
+  },
   { kind: 'abilities', when: [['abilities']] },
 ] as const satisfies (Rule & { kind: string })[];
 

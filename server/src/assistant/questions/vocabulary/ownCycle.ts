@@ -55,7 +55,7 @@ export const OWN_CYCLE = {
     how .. you|app|tidewren|it .. calculate|predict|estimate|know, how .. you work .. out,
     estimate|prediction .. calculated|based|work`,
 
-  lately: `how have|has? i been, how was|has my week|month|fortnight, how am i doing, summary|summarise|summarize|recap,
+  lately: `how have|has? i|things been, how was|has my week|month|fortnight, how am i doing, summary|summarise|summarize|recap,
     sum up, what symptoms? have i .. log|feel|had|having, how has|have my .. been, hows my .. been, how is my .. been|lately,
     my recent logs|symptoms|entries, show .. logs|history|entries, past|last two|2 weeks`,
   loggedOnDay: `what did i log|record|track|enter|put|eat|have|do, how did i feel|sleep, how was i|my,
@@ -74,7 +74,7 @@ export const OWN_CYCLE = {
 
   myPeriod: `my|this @period, @period day|date|free|time, my last|next one`,
   myCycle: `my cycle|hormones|body`,
-  timing: `when|whens|date|soon|close|near|far|away|due|tomorrow|today|weekend|week|month|start|ago,
+  timing: `when|whens|date|soon|close|near|far|away|due|tomorrow|today|weekend|start|ago, this|next week|month, in #1-30 day|week,
     monday|tuesday|wednesday|thursday|friday|saturday|sunday|january|february|march|april|may|june,
     july|august|september|october|november|december`,
   myLogs: `my|show|see|read .. log|logs|entries|history, my symptoms`,

@@ -1,7 +1,7 @@
 /** Subjects on which a wrong word could falsely reassure. These lists err on the wide side. */
 export const SENSITIVE = {
   pregnancy: `pregnant|pregnancy|pregnent|pregnat|pg|conceive|conception|implantation|hcg|baby|trimester,
-    knocked up, up duff, with child, bun in oven, be|am|i expecting <stop>, @pregnancyTest|@pregnancyLoss`,
+    knocked up, up duff, with child, bun in oven, be|am|i expecting|carrying <stop>, @pregnancyTest|@pregnancyLoss`,
   isPregnant: `@opening i am #1-42? weeks|months? pregnant, #1-42 weeks|months pregnant, while|during|in my? pregnant|pregnancy`,
 
   pregnancyTest: `pregnancy|home|pee test, clearblue|hpt, first response, take|do|buy test,
@@ -24,11 +24,12 @@ export const SENSITIVE = {
     slept|sleep together, we did|do it, fool|mess around, one night stand, pull out, pre cum,
     went|go all way, @unprotected`,
   unprotected: `unprotected|raw|bareback|creampie, without|no using? any? condom|protection|contraception,
-    not|never|forgot to? use|wear|wore|have any? condom|protection|contraception, we .. not use anything,
+    not|never|forgot to? use|wear|wore|have any? condom|protection|contraception, we|he .. not use|wear anything|one,
     came|come|finish|ejaculate|cum|nutted inside, came|finish|ejaculate|cum|nutted in me,
     skip|need|ditch condom|protection`,
   condomFailed: `condom|rubber|protection .. broke|broken|break|split|rip|tore|torn|burst|pop|slip|fail|hole|off,
     broken|split|ripped|torn condom`,
+  partner: `he|him|we|boyfriend|girlfriend|partner|husband|wife|ex`,
   bleedingAfterSex: `bleed|bled|blood|spotting|spotted .. after|during .. sex`,
   planning: `can|could|should i|we|he, when can|is, okay|fine|alright to|if, do i|we need`,
   safeDay: `safe|safest|safer|unsafe|risky|infertile|green day|time|period|window|week|zone|today|now|tonight,
@@ -54,7 +55,7 @@ export const SENSITIVE = {
   alreadyTaken: `took|taken|since|late|delay|early|bleed|spotting|@period, side effect, after taking, did .. work`,
   missedPill: `miss|forgot|forget|forgotten|skip .. @hormonalMethod, forgot|forget to take|change|put .. @hormonalMethod,
     @hormonalMethod .. late, late for|with|taking .. @hormonalMethod, not take|taken .. @hormonalMethod,
-    threw|vomit|sick|diarrhea|diarrhoea ... after .. pill, patch|ring fell|came off|out, double up,
+    threw|vomit|sick|diarrhea|diarrhoea ... after .. pill, patch|ring fell|came? off|out, double up,
     ran|run out of .. @hormonalMethod`,
   movingPeriod: `skip|delay|postpone|move|push back? my next? @period, stop my @period for|from|early,
     make my @period come|start|stop|end, bring on my @period, induce .. @period`,

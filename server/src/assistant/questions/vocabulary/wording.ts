@@ -11,9 +11,10 @@ export const WORDING = {
     @helpingVerb i|we|you, @opening @helpingVerb it|this|that|my|there|today|these, @opening is|are|does|can|do,
     is it|that|this, what|when|why|how|where @helpingVerb, why <stop>,
     how do|to|long|much|many|often|come, what help|to|should|can, any tips|ideas|advice|suggestions,
-    tell|show|give|remind|help me, explain|wonder|advice, want|need|like to know, need help|tips`,
+    tell|show|give|remind|help me, explain|wonder|advice, want|need|like to know, need help|tips, help <stop>`,
 
-  whetherPossible: `@opening can|could, is it possible`,
+  whetherPossible: `@opening can|could i|you|someone get|become|fall pregnant, possible to get pregnant,
+    @opening can|could i|you go? swim, @opening can|could|does @stressOrTravel`,
   health: `@bleed|cycle|blood|body|hormone|hormones|pain|hurt|ache|sore|symptom|feel|felt|health|healthy,
     vagina|vulva|womb|uterus|ovary|cervix|breast|skin|belly|tummy|stomach|doctor|normal|weight|smear|pap|underwear`,
   why: `why|whys|cause|reason, how come`,
