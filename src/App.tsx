@@ -8,6 +8,7 @@ import { ServicesContext } from './hooks/useServices';
 import { StoresContext } from './hooks/useStores';
 import { LanguageProvider } from './i18n/LanguageProvider';
 import { Root } from './navigation/Root';
+import { AppLock } from './screens/lock/AppLock';
 import { CrashedScreen } from './screens/trouble/CrashedScreen';
 import type { Services } from './services';
 import { createStores } from './store';
@@ -38,9 +39,11 @@ export function App({ services }: { services: Services }) {
               <LanguageProvider>
                 <ThemeProvider>
                   <ErrorBoundary FallbackComponent={CrashedScreen} onError={services.splash.hide}>
-                    <ToastHost>
-                      <Root />
-                    </ToastHost>
+                    <AppLock>
+                      <ToastHost>
+                        <Root />
+                      </ToastHost>
+                    </AppLock>
                   </ErrorBoundary>
                 </ThemeProvider>
               </LanguageProvider>

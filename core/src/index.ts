@@ -43,6 +43,8 @@ export * from './records/mergeLog';
 export * from './records/period';
 export * from './records/profile';
 export * from './reminder';
+export * from './reminders/plan';
+export * from './reminders/settings';
 export { EMERGENCY_ADVICE, TODAY_ADVICE } from './safety/advice';
 export * from './safety/helpLines';
 export type { WarningSign } from './safety/rules';

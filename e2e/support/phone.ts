@@ -46,6 +46,12 @@ export function drivePhone(page: Page) {
       await page.mouse.move(x + width / 2 + by.x, y + height / 2 + by.y, { steps: 8 });
       await page.mouse.up();
     },
+    /** Sends the app to the background, and brings it back that much later. */
+    async leaveFor(seconds: number) {
+      await page.evaluate(() => window.setSwitch('background', true));
+      await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + seconds * 1000);
+      await page.evaluate(() => window.setSwitch('background', false));
+    },
     restart: () => page.reload(),
   };
 }

@@ -6,23 +6,34 @@ import {
   yearOf,
   type Day,
   type Month,
+  type TimeOfDay,
 } from '@tidewren/core';
 
 const A_SUNDAY = '2023-01-01';
 
 /** Spells days the way the phone's locale does. The year is added when it is not `thisYear`. */
 export function createDateFormats(languageTag: string, thisYear: number) {
-  const speller = (options: Intl.DateTimeFormatOptions) => {
+  const instantSpeller = (options: Intl.DateTimeFormatOptions) => {
     // Making a formatter is slow on a phone, so each is made on first use.
     let formatter: Intl.DateTimeFormat | undefined;
-    return (day: Day) => {
+    return (instant: Date) => {
       formatter ??= new Intl.DateTimeFormat(languageTag, {
         ...options,
         calendar: 'gregory',
         timeZone: 'UTC',
       });
-      return formatter.format(toUtcDate(day));
+      return formatter.format(instant);
     };
+  };
+
+  const speller = (options: Intl.DateTimeFormatOptions) => {
+    const spell = instantSpeller(options);
+    return (day: Day) => spell(toUtcDate(day));
+  };
+
+  const timeSpeller = (options: Intl.DateTimeFormatOptions) => {
+    const spell = instantSpeller({ ...options, hour: 'numeric' });
+    return ({ hour, minute }: TimeOfDay) => spell(new Date((hour * 60 + minute) * 60_000));
   };
 
   const daySpeller = (options: Intl.DateTimeFormatOptions) => {
@@ -37,6 +48,7 @@ export function createDateFormats(languageTag: string, thisYear: number) {
   const monthAndYear = speller({ month: 'long', year: 'numeric' });
   const shortMonth = speller({ month: 'short' });
   const weekdayInitial = speller({ weekday: 'narrow' });
+  const hourAlone = timeSpeller({});
 
   const rangeEndingIn = (spellLast: (day: Day) => string) => (first: Day, last: Day) => {
     const end = spellLast(last);
@@ -70,6 +82,10 @@ export function createDateFormats(languageTag: string, thisYear: number) {
     shortMonth,
     /** M, for weekday 1 */
     weekdayInitial: (weekday: number) => weekdayInitial(addDays(A_SUNDAY, weekday)),
+    /** 20:30, or 8:30 PM */
+    time: timeSpeller({ minute: '2-digit' }),
+    /** 20, or 8 PM */
+    hour: (hour: number) => hourAlone({ hour, minute: 0 }),
   };
 }
 

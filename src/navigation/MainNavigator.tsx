@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { RemindersScreen } from '../screens/settings/reminders/RemindersScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SummaryScreen } from '../screens/summary/SummaryScreen';
 import type { MainRoutes } from './routes';
@@ -12,6 +13,7 @@ export function MainNavigator() {
       <Main.Screen name="Tabs" component={TabNavigator} />
       <Main.Screen name="Settings" component={SettingsScreen} />
       <Main.Screen name="Summary" component={SummaryScreen} />
+      <Main.Screen name="Reminders" component={RemindersScreen} />
     </Main.Navigator>
   );
 }

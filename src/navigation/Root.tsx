@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { SheetHost } from '../components/ui';
 import { useServices } from '../hooks/useServices';
 import { useSession } from '../hooks/useStores';
+import { EndReminders } from '../reminders/EndReminders';
 import { SignInFlow } from '../screens/auth/SignInFlow';
 import { SignInLinks } from '../screens/auth/SignInLinks';
 import { SignUpFlow } from '../screens/onboarding/SignUpFlow';
@@ -44,6 +45,7 @@ export function Root() {
   return (
     <SheetHost>
       <SignInLinks />
+      {!account && <EndReminders />}
       {flow()}
     </SheetHost>
   );

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { SheetHost } from '../components/ui';
 import { AccountContext } from '../hooks/useAccount';
 import { OverviewProvider } from '../hooks/useOverview';
+import { ScheduleReminders } from '../reminders/ScheduleReminders';
 import type { Account } from '../store';
 import { PALETTES, useScheme, type Scheme } from '../theme';
 import { MainNavigator } from './MainNavigator';
@@ -21,6 +22,7 @@ export function SignedIn({ account }: { account: Account }) {
   return (
     <AccountContext value={account}>
       <OverviewProvider>
+        <ScheduleReminders />
         <NavigationContainer theme={theme}>
           <SheetHost>
             <MainNavigator />

@@ -12,6 +12,7 @@ export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Settings: undefined;
   Summary: undefined;
+  Reminders: undefined;
 };
 
 declare global {

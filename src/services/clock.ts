@@ -3,6 +3,8 @@ import type { Day } from '@tidewren/core';
 /** The only part of the app that knows the time zone. */
 export interface Clock {
   now(): Date;
+  /** A counter that setting the clock does not move. It may stop while the phone sleeps. */
+  steadyMs(): number;
   today(): Day;
   /** 0 to 23, on the phone's own clock. */
   hour(): number;
@@ -11,6 +13,9 @@ export interface Clock {
   /** An ISO timestamp with the phone's UTC offset, so it starts with the local day. */
   localTimestamp(instant: Date): string;
 }
+
+// React Native has this global, but its types leave it out.
+declare const performance: { now(): number };
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
@@ -25,6 +30,7 @@ function localTimestamp(instant: Date): string {
 /** A clock in the system's time zone. */
 export const createClock = (now: () => Date): Clock => ({
   now,
+  steadyMs: () => performance.now(),
   today: () => localTimestamp(now()).slice(0, 10),
   hour: () => now().getHours(),
   // A date and time with no offset is read as local time.

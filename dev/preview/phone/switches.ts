@@ -32,6 +32,10 @@ export const SWITCHES = {
     label: 'Notifications denied',
     apply: (phone, isOn) => (phone.notifications.allowed = !isOn),
   },
+  noPasscode: {
+    label: 'Phone has no passcode',
+    apply: (phone, isOn) => (phone.deviceLock.hasPasscode = !isOn),
+  },
   unlockFails: {
     label: 'Unlocking fails',
     apply: (phone, isOn) => (phone.deviceLock.recognisesOwner = !isOn),

@@ -5,9 +5,11 @@ import { chat } from './chat';
 import { common } from './common';
 import { estimate } from './estimate';
 import { insights } from './insights';
+import { lock } from './lock';
 import { log } from './log';
 import { onboarding } from './onboarding';
 import { periods } from './periods';
+import { reminders } from './reminders';
 import { settings } from './settings';
 import { summary } from './summary';
 import { sync } from './sync';
@@ -21,9 +23,11 @@ export const en = {
   common,
   estimate,
   insights,
+  lock,
   log,
   onboarding,
   periods,
+  reminders,
   settings,
   summary,
   sync,

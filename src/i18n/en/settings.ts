@@ -4,6 +4,7 @@ export const settings = {
   sections: {
     account: 'Account',
     cycle: 'Your cycle',
+    phone: 'On this phone',
     data: 'Your data',
     about: 'Good to know',
   },
@@ -28,6 +29,7 @@ export const settings = {
     effect:
       'Today, Calendar, reminders and the assistant stop predicting periods, and nothing is called late.',
     reassurance: 'You can keep logging, your history stays, and you can resume at any time.',
+    confirm: 'Pause',
     resumed: 'Estimates resumed',
   },
   hideFertile: {

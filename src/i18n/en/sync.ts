@@ -24,20 +24,20 @@ export const sync = {
     overlap: {
       title: OVERLAP_MESSAGE,
       message_one:
-        'These dates were not saved, because your account already has a period then: {{dates}}.',
+        'Your period ({{dates}}) was not saved, because your account already has one on those days.',
       message_other:
         '{{count}} periods were not saved, because your account already has periods then: {{dates}}.',
     },
     deleted: {
       title: 'Deleted on another phone',
-      message: 'Your change to this period was not saved: {{dates}}.',
+      message: 'That period ({{dates}}) is gone, so your change to it was not saved.',
     },
     more: 'and {{count}} more',
     openCalendar: 'Open Calendar',
   },
   writeFailing: {
     title: 'A change is not syncing',
-    message: '{{change}} is on this phone, but has not reached your account after several tries.',
+    message: '{{change}} is on this phone, but has not reached your account.',
     change: {
       saveLog: 'Your log for {{dates}}',
       savePeriod: 'Your period ({{dates}})',
@@ -68,9 +68,9 @@ export const sync = {
       message: 'Your account still has them, and Tidewren downloads them again by itself.',
     },
     local: {
-      title: "Something on this phone couldn't be read",
+      title: "Something couldn't be read",
       message:
-        'It may have been a setting, or a change that had not synced. Please check your latest entries and Settings.',
+        'It may have been a setting on this phone, or a change that had not synced. Please check your latest entries and Settings.',
     },
   },
   diskFailing: {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListCard, Screen, Section, Stack } from '../../components/ui';
 import { useSync } from '../../hooks/useAccount';
+import { LockRow } from '../lock/LockRow';
 import { DeletionBanner } from '../sync/DeletionBanner';
 import { AboutSection } from './components/AboutSection';
 import { AccountSection } from './components/AccountSection';
@@ -10,6 +11,7 @@ import { CycleSection } from './components/CycleSection';
 import { EmergencySection } from './components/EmergencySection';
 import { ExportRow } from './components/ExportRow';
 import { LeaveCard } from './components/LeaveCard';
+import { RemindersRow } from './reminders/RemindersRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings' });
@@ -22,6 +24,12 @@ export function SettingsScreen() {
       <Stack gap="xl">
         <AccountSection />
         <CycleSection />
+        <Section title={t('sections.phone')}>
+          <ListCard>
+            <RemindersRow />
+            <LockRow />
+          </ListCard>
+        </Section>
         <AppearanceSection />
         <Section title={t('sections.data')}>
           <ListCard>

@@ -8,7 +8,12 @@ import { useSyncStatus } from './useSyncStatus';
 export function SyncIndicator() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isSynced, glyph, word, detail } = useSyncStatus();
+  const status = useSyncStatus();
+  if (!status) {
+    return null;
+  }
+
+  const { isSynced, glyph, word, detail } = status;
   const tone = isSynced ? undefined : 'warning';
   return (
     <Touchable

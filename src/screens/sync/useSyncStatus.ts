@@ -25,11 +25,14 @@ function useSteadyStatus() {
   return shown;
 }
 
-/** How sync is going, in words. */
+/** How sync is going, in words. Null while the account is being deleted, when nothing syncs. */
 export function useSyncStatus() {
   const { t } = useTranslation(undefined, { keyPrefix: 'sync' });
   const status = useSteadyStatus();
   const count = useSync(sync => (status === 'synced' ? 0 : sync.unsentCount));
+  if (useSync(sync => sync.deletion === 'pending')) {
+    return null;
+  }
   return {
     isSynced: status === 'synced',
     glyph: GLYPHS[status],

@@ -9,8 +9,8 @@ export function AboutSection() {
       <ListCard>
         <ListRow label={t('settings.about.wellness')} hint={t('common.disclaimer')} />
         <ListRow label={t('settings.about.assistant')} hint={t('settings.about.assistantCaveat')} />
-        <EstimateReminder />
       </ListCard>
+      <EstimateReminder />
     </Section>
   );
 }

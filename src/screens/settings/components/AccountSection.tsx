@@ -10,12 +10,19 @@ export function AccountSection() {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings' });
   const email = useSession(session => session.email);
   const region = useRecords(records => records.profile.region);
-  const { isSynced, glyph, title, detail } = useSyncStatus();
+  const sync = useSyncStatus();
   return (
     <Section title={t('sections.account')}>
       <ListCard>
         <ListRow glyph={UserRound} label={email ?? t('withApple')} hint={countryName(region)} />
-        <ListRow glyph={glyph} tone={isSynced ? 'brand' : 'warning'} label={title} hint={detail} />
+        {sync && (
+          <ListRow
+            glyph={sync.glyph}
+            tone={sync.isSynced ? 'brand' : 'warning'}
+            label={sync.title}
+            hint={sync.detail}
+          />
+        )}
       </ListCard>
     </Section>
   );

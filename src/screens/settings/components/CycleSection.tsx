@@ -55,8 +55,8 @@ export function CycleSection() {
           value={profile.hideFertileWindow}
           onChange={hideFertileWindow => account.changeSettings({ hideFertileWindow })}
         />
-        <EstimateReminder />
       </ListCard>
+      <EstimateReminder />
     </Section>
   );
 }

@@ -1,6 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ConfirmSheet, LinkRow, ListCard, useOpenSheet } from '../../../components/ui';
 import { useSync } from '../../../hooks/useAccount';
 import { useSession } from '../../../hooks/useStores';
@@ -26,22 +27,29 @@ export function LeaveCard() {
     );
 
   return (
-    <ListCard>
-      <LinkRow
-        glyph={LogOut}
-        tone="danger"
-        label={t('signOut.title')}
-        hint={t('signOut.hint')}
-        onPress={signOut}
-      />
-      <LinkRow
-        glyph={Trash}
-        tone="danger"
-        label={t('delete.title')}
-        hint={t('delete.hint')}
-        disabled={isDeleting}
-        onPress={askToDelete}
-      />
-    </ListCard>
+    <View style={styles.clearOfSheetButtons}>
+      <ListCard>
+        <LinkRow
+          glyph={LogOut}
+          tone="danger"
+          label={t('signOut.title')}
+          hint={t('signOut.hint')}
+          onPress={signOut}
+        />
+        <LinkRow
+          glyph={Trash}
+          tone="danger"
+          label={t('delete.title')}
+          hint={t('delete.hint')}
+          disabled={isDeleting}
+          onPress={askToDelete}
+        />
+      </ListCard>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // At the very bottom, the second half of a double tap would land on "Delete account".
+  clearOfSheetButtons: { marginBottom: 56 },
+});

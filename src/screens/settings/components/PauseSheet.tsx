@@ -23,7 +23,7 @@ export function PauseSheet() {
   return (
     <Sheet
       title={t('title')}
-      footer={<Button label={t('title')} disabled={!pauseReason} onPress={pause} />}
+      footer={<Button label={t('confirm')} disabled={!pauseReason} onPress={pause} />}
     >
       <Text color="muted">{t('effect')}</Text>
       <RadioRows
