@@ -16,6 +16,9 @@ function without<Item>(items: Item[], removed: Item[]): Item[] {
 }
 
 function mergeList<Item>(stored: Item[], base: Item[], edited: Item[]): Item[] {
+  if (dequal(base, edited)) {
+    return stored;
+  }
   // A change that both sides made counts once.
   const removed = without(without(base, edited), without(base, stored));
   const added = without(without(edited, base), without(stored, base));

@@ -1,0 +1,46 @@
+import { entriesNamed, plainName } from './vocabulary';
+
+export type ColumnRole =
+  | 'date'
+  | 'start'
+  | 'end'
+  | 'length'
+  | 'flow'
+  | 'notes'
+  /** Its cells name symptoms: "cramps, tired". */
+  | 'symptomList'
+  /** Its heading names a symptom, and its cells say yes or no. */
+  | 'symptom';
+
+/** Headings without their filler words, so that "Date period started" is "started". */
+const HEADINGS: [ColumnRole, RegExp][] = [
+  ['date', /^(day|time|timestamp|when|log|entry|calendar)$/],
+  ['start', /^(cycle)?(start(s|ed|edon|day)?|beg[ia]n|beginning|from|first(day)?|day1|onset)$/],
+  ['end', /^(end(s|ed|edon|day)?|finish(ed)?|stop(ped)?|to|until|lastday)$/],
+  ['length', /^(length|duration|days|(length|duration|number)(in)?days)$/],
+  ['flow', /^(flow(level|intensity)?|intensity|heaviness|on|is)$/],
+  ['notes', /^(notes?|comments?|remarks?|memo|diary|journal|description)$/],
+  ['symptomList', /^(symptoms?|moods?|feelings?|pain|skin|cravings?|discharge|contraception)$/],
+];
+
+const IN_BRACKETS = /[([].*/;
+const FILLER_WORDS = /dates?|periods?|menstrua(l|tion)|menses|bleeding|of|the|my/g;
+const PERIOD_ALONE = /^(period|menstruation|menses|bleeding)$/;
+
+/** "Cramps (0-3)" is "cramps". */
+export const headingName = (heading: string): string => plainName(heading.replace(IN_BRACKETS, ''));
+
+export function roleOf(heading: string): ColumnRole | undefined {
+  const name = headingName(heading);
+  const gist = name.replace(FILLER_WORDS, '');
+  if (gist === '' && name.includes('date')) {
+    return 'date';
+  }
+  if (PERIOD_ALONE.test(name)) {
+    return 'flow';
+  }
+  if (entriesNamed('', name)) {
+    return 'symptom';
+  }
+  return HEADINGS.find(([, pattern]) => pattern.test(gist))?.[0];
+}
