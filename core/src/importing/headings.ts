@@ -24,7 +24,7 @@ const HEADINGS: [ColumnRole, RegExp][] = [
 ];
 
 const IN_BRACKETS = /[([].*/;
-const FILLER_WORDS = /dates?|periods?|menstrua(l|tion)|menses|bleeding|of|the|my/g;
+const FILLER_WORDS = /(date|period)(s$)?|menstrua(l|tion)|menses|bleeding|of|the|my/g;
 const PERIOD_ALONE = /^(period|menstruation|menses|bleeding)$/;
 
 /** "Cramps (0-3)" is "cramps". */

@@ -82,7 +82,7 @@ function addDayRows(history: HistoryBuilder, { columns, rows }: Table, dateColum
     rows.some(row => Number(textIn(row, column)) > 1),
   );
   const isPeriodTick = ({ column, text }: Cell) =>
-    column.role === 'flow' && isYes(text) && !(text === '1' && levelColumns.includes(column));
+    column.role === 'flow' && isYes(text) && !(Number(text) === 1 && levelColumns.includes(column));
 
   for (const row of rows) {
     const place = history.locate(textIn(row, dateColumn), row.where);

@@ -5,13 +5,12 @@ import { FLOWS, type Flow, type LogEntries } from '../records/dailyLog';
 /** Makes `TenderBreasts`, `tender_breasts` and `Tender breasts` one name. */
 export const plainName = (text: string): string => text.toLowerCase().replace(/[\s_.:?'"-]/g, '');
 
-const YES = new Set(['true', 'yes', 'y', 't', 'x', '1', 'on', '✓', '✔']);
-const NO = new Set(['', 'false', 'no', 'n', 'f', '0', 'off', 'none']);
+const YES = new Set(['true', 'yes', 'y', 't', 'x', 'on', '✓', '✔']);
+const NO = new Set(['false', 'no', 'n', 'f', 'off', 'none']);
 
-export const isYes = (text: string): boolean => YES.has(text.toLowerCase());
+export const isYes = (text: string): boolean => YES.has(text.toLowerCase()) || Number(text) === 1;
 
-/** An empty cell is a no. */
-export const isNo = (text: string): boolean => NO.has(text.toLowerCase());
+export const isNo = (text: string): boolean => NO.has(text.toLowerCase()) || Number(text) === 0;
 
 const OTHER_FLOW_NAMES: Record<Flow, string[]> = {
   spotting: ['spot', 'spots'],
