@@ -1,4 +1,4 @@
-import { has, is, isContent, isUnknown, says, type Role, type Term } from './terms';
+import { has, is, isContent, isName, isUnknown, says, type Role, type Term } from './terms';
 import type { Word } from './text/words';
 import { PAST_VERBS, PRESENT_VERBS } from './vocabulary/grammar';
 
@@ -52,8 +52,11 @@ function opensClause(term: Term, previous: Term | undefined, next: Term | undefi
   const isOtherSubject =
     (is(term, 'person') && is(next, 'verb', 'feel')) ||
     (is(term, 'theirs') && isContent(next) && !isUnknown(next));
+  // "for lunch I had soup"
+  const followsMeal = previous?.text.startsWith('for ') && isName(previous);
   return (
     (isSubject || isOtherSubject) &&
+    !followsMeal &&
     !is(previous, 'subordinator', 'setting', 'opener', 'habit', 'general', ...OPENING_CUES)
   );
 }

@@ -1,14 +1,16 @@
 import { is, isName, type Term } from './terms';
 
 /** How many terms before "no wait" the slip may be. */
-const REACH = 5;
+const SLIP_REACH = 5;
 
 function kindOf(term: Term): string | undefined {
   const time = (['day', 'duration'] as const).find(role => is(term, role));
   return time ?? (isName(term) ? 'name' : term.senses[0]?.part);
 }
 
+/** "sorry, also a headache" adds to what was said. */
 const isSmall = (term: Term) =>
+  term.text !== 'also' &&
   is(term, 'comma', 'stop', 'filler', 'correction', 'negation', 'preposition', 'pronoun', 'verb');
 
 /** Turns "on Monday, no wait, Sunday" into "on Sunday". */
@@ -23,8 +25,8 @@ export function applyCorrections(terms: Term[]): Term[] {
     }
     const kind = kindOf(term);
     const slipAt = kept.findLastIndex(other => !isSmall(other) && kindOf(other) === kind);
-    if (kind && slipAt >= 0 && slipAt >= cueAt - REACH) {
-      kept.length = kept.findLastIndex(other => !isSmall(other)) + 1;
+    if (kind && slipAt >= 0 && slipAt >= cueAt - SLIP_REACH) {
+      kept.splice(kept.findLastIndex(other => !isSmall(other)) + 1);
       kept[slipAt] = term;
     } else {
       kept.push(term);

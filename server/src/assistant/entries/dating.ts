@@ -76,15 +76,16 @@ const repeatsLast = ({ clause: { terms }, mentions }: Passage, next: Passage | u
   (has(terms, 'again') ||
     (!has(terms, 'verb', 'feel', 'self') && (!next || startsSentence(next.clause))));
 
-/** "I have yoga on Friday" and "flying to Rome on Friday" mean the Friday to come. */
+/** "I have yoga on Friday", "flying out on Friday" and "yoga this Friday" mean the one to come. */
 function liesAhead({ clause, meaning, anchor }: Mention, when: When): boolean {
   const tense = tenseOf(clause);
   const isSettingOff =
     !tense && meaning.kind === 'travel' && anchor.words.some(({ text }) => text.endsWith('ing'));
-  const looksBack = says(clause.terms, 'been', 'had', 'since', 'last');
+  const isDiaryDate = !tense && meaning.kind !== 'symptom' && says([when.term], 'this');
+  const looksBack = says(clause.terms, 'been', 'had', 'since', 'last', 'past');
   return (
     is(when.term, 'weekday', 'weekend', 'dayOfMonth') &&
-    (tense === 'present' || isSettingOff) &&
+    (tense === 'present' || isSettingOff || isDiaryDate) &&
     !looksBack
   );
 }
@@ -113,7 +114,7 @@ function toPassages(clauses: Clause[], mentions: Mention[], today: Day): Passage
   });
 }
 
-/** Each mention on each day that it is about. With no day named that is today, and none is later. */
+/** Each mention on each day that it is about. That is today if none is named, and never later. */
 export function dateMentions(
   clauses: Clause[],
   mentions: Mention[],

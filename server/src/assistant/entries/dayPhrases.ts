@@ -41,15 +41,18 @@ interface Anchors {
   lastNamed: Day;
 }
 
+/** One day, or the two ends of a range such as "3 to 5 March". */
 function parseDate(text: string, today: Day): Day[] {
   const reference = { instant: new Date(`${today}T12:00Z`), timezone: 0 };
-  // "3/8" is read both ways, since the server does not know the user's region.
+  // The server does not know the user's region, so "3/8" is whichever reading passed last.
   const readings = (text.includes('/') ? [en.casual, en.GB] : [en.casual])
-    .flatMap(parser => parser.parseDate(text, reference)?.toJSON()?.slice(0, 10) ?? [])
-    .filter(isDay)
+    .flatMap(parser => parser.parse(text, reference).slice(-1))
+    .map(({ start, end }) =>
+      [start, end].flatMap(part => part?.date().toJSON()?.slice(0, 10) ?? []),
+    )
+    .filter(days => days.length > 0)
     .sort();
-  const day = readings.findLast(reading => reading <= today) ?? readings[0];
-  return day ? [day] : [];
+  return readings.findLast(days => days.every(day => day <= today)) ?? readings[0] ?? [];
 }
 
 function latestWeekday(weekday: number, today: Day): Day {
@@ -73,7 +76,7 @@ const RESOLVERS: Record<keyof typeof DAY_PHRASES, Resolver> = {
   future: (_, { today }) => [addDays(today, 1)],
   longAgo: () => [],
   ago: (term, { today }) =>
-    parseDate(term.text.replace('night', 'day').replace('back', 'ago'), today),
+    parseDate(term.text.replace('night', 'day').replace(/back|ago today/, 'ago'), today),
   date: (term, { today }) => parseDate(term.text.replace(' the ', ' '), today),
   weekday: (term, { today }) => {
     const weekday = WEEKDAYS.findIndex(name => says([term], name, name.slice(0, 3)));
@@ -94,7 +97,10 @@ const RESOLVERS: Record<keyof typeof DAY_PHRASES, Resolver> = {
 const isResolvable = (role: string): role is keyof typeof RESOLVERS => role in RESOLVERS;
 
 const resolve = (term: Term, anchors: Anchors): Day[] =>
-  term.roles.filter(isResolvable).flatMap(role => RESOLVERS[role](term, anchors));
+  term.roles
+    .filter(isResolvable)
+    .flatMap(role => RESOLVERS[role](term, anchors))
+    .filter(isDay);
 
 function toWhen(terms: Term[], group: [Term, ...Term[]], anchors: Anchors): When {
   const [term] = group;
@@ -105,6 +111,7 @@ function toWhen(terms: Term[], group: [Term, ...Term[]], anchors: Anchors): When
   const isRange =
     runsToToday ||
     is(lead, 'between') ||
+    says(group, 'to') ||
     has(termsBetween(terms, term, group.at(-1) ?? term), 'until');
   const lastDay = runsToToday ? anchors.today : named.at(-1);
 

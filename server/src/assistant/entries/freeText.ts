@@ -5,6 +5,7 @@ import {
   has,
   is,
   isContent,
+  isUnknown,
   termsAfter,
   termsBefore,
   termsBetween,
@@ -13,6 +14,9 @@ import {
 } from './terms';
 
 const quote = (text: string, limit: number) => toStorableText(text.slice(0, limit)).trim();
+
+const mayBeFood = (term: Term) =>
+  isUnknown(term) || term.senses.some(({ meaning }) => meaning.kind === 'meal');
 
 /** The meal in the user's own words: "lentil soup for lunch". Empty if they named none. */
 export function mealText(message: string, meal: Mention, mentions: Mention[]): string {
@@ -26,10 +30,8 @@ export function mealText(message: string, meal: Mention, mentions: Mention[]): s
   const at = terms.indexOf(meal.anchor);
   const start = terms.slice(0, at).findLastIndex(isEdge) + 1;
   const end = terms.findIndex((term, index) => index > at && isEdge(term));
-  const words = terms
-    .slice(start, end < 0 ? undefined : end)
-    .filter(isContent)
-    .flatMap(term => term.words);
+  const said = terms.slice(start, end < 0 ? undefined : end).filter(isContent);
+  const words = said.some(mayBeFood) ? said.flatMap(term => term.words) : [];
   return quote(message.slice(words[0]?.start ?? 0, words.at(-1)?.end ?? 0), LIMITS.labelLength);
 }
 

@@ -35,7 +35,7 @@ function isReachedBy(cues: Role[], terms: Term[], term: Term): boolean {
   }
   // A cue is spent on the first thing that it meets: "no school so happy", "can't sleep cramps".
   const [word, ...more] = gap.filter(isContent);
-  const isAdjective = word === gap.at(-1) && word?.senses.every(({ part }) => part === 'detail');
+  const isAdjective = word === gap.at(-1) && word?.senses.every(({ pair }) => pair);
   return !has(gap, 'day') && (!word || (more.length === 0 && Boolean(isAdjective)));
 }
 

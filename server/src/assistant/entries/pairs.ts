@@ -16,7 +16,7 @@ const OUTCOME_REACH = 20;
 const MOST_STRAY_WORDS = 2;
 
 /** A topic and what is said of it: "my *head* is *pounding*". */
-export interface Link {
+interface Link {
   topic: Term;
   detail: Term;
   sense: Sense;

@@ -20,7 +20,9 @@ function combine(log: ProposedLog, more: ProposedLog): ProposedLog {
     ...log,
     ...more,
     ...(symptomIds && { symptomIds: distinct(log.symptomIds, symptomIds) }),
-    ...(exercise && { exercise: distinct(log.exercise, exercise).slice(0, LIMITS.itemsPerDay) }),
+    ...(exercise && {
+      exercise: [...(log.exercise ?? []), ...exercise].slice(0, LIMITS.itemsPerDay),
+    }),
     ...(meals && { meals: distinct(log.meals, meals).slice(0, LIMITS.itemsPerDay) }),
     ...(contraception && {
       contraception: joinMethods([...splitMethods(log.contraception), contraception]),

@@ -7,7 +7,8 @@ import { findNote, mealText } from './freeText';
 import { findMentions, type Mention } from './mentions';
 import { gatherByDay } from './proposals';
 import { ownReports } from './stance';
-import { has, toTerms, type Role } from './terms';
+import { has, says, toTerms, type Role } from './terms';
+import { HIGH_STRESS_WORDS } from './vocabulary/lifestyle';
 
 function parse(message: string) {
   const terms = applyCorrections(toTerms(message));
@@ -15,15 +16,21 @@ function parse(message: string) {
   return { terms, clauses, mentions: findMentions(terms, clauses) };
 }
 
+/** 1 to 3, by the words of degree around it. */
 function stressLevel({ anchor, clause }: Mention): number {
-  const near = clause.terms.filter(term => Math.abs(term.index - anchor.index) <= 2);
-  if (has(near, 'mild')) {
+  const near = clause.terms.filter(term => Math.abs(term.index - anchor.index) <= 3);
+  if (has(near, 'mild') || says(near, 'low')) {
     return 1;
   }
-  return has(near, 'strong') ? 3 : 2;
+  return has(near, 'strong') || says(near, ...HIGH_STRESS_WORDS) ? 3 : 2;
 }
 
-/** The entries that a message reports, as one proposal a day, oldest first. */
+/**
+ * The entries that a message reports, as one proposal a day, oldest first.
+ *
+ * The message becomes terms (phrases from vocabulary/), and the terms clauses. Terms mention
+ * entries, alone or in pairs. The mentions that are the user's own reports then get their days.
+ */
 export function readEntries(message: string, today: Day): ProposedLog[] {
   const { terms, clauses, mentions } = parse(message);
   const reported = ownReports(clauses, mentions);

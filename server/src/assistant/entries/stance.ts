@@ -109,11 +109,11 @@ function reportsAmong(clauses: Clause[]): Clause[] {
 }
 
 /** "saw the doctor about my acne" */
-const isSubjectMatter = ({ clause, terms }: Mention) =>
-  terms.some(
-    term =>
-      termsBefore(clause.terms, term).findLast(other => !is(other, 'article'))?.text === 'about',
-  );
+function isSubjectMatter({ clause, terms }: Mention): boolean {
+  const first = clause.terms.find(term => terms.includes(term));
+  const lead = first && termsBefore(clause.terms, first).findLast(term => !is(term, 'article'));
+  return lead?.text === 'about';
+}
 
 /** The mentions in which users tell of their own day. */
 export function ownReports(clauses: Clause[], mentions: Mention[]): Mention[] {

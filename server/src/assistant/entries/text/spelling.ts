@@ -39,6 +39,8 @@ export function createSpeller(vocabulary: string[]): Speller {
   const stems = new Set(vocabulary.map(stemmer));
   const known = new Set([
     ...vocabulary,
+    // The word list lacks slang and brands, and so their plurals too: "glutes".
+    ...vocabulary.filter(word => !REAL_WORDS.has(word)).map(word => `${word}s`),
     ...[...REAL_WORDS].filter(word => stems.has(stemmer(word))),
   ]);
   const isWord = (word: string) => known.has(word) || REAL_WORDS.has(word);

@@ -1,10 +1,11 @@
 import { CANNOT, FEEL, GO, HAVE, HIGH, KEEP, LOW, OFTEN } from './common';
 import type { SymptomWordings } from './wording';
 
-const DISCHARGE = `discharge, cervical? mucus|mucous|fluid, cm, =secretions, stuff|fluid in|on underwear|knickers|pants|panties, stuff|fluid when i wipe`;
-const VULVA = `vagina, vaginal, vaginally, vulva, vulval, vulvar, labia, down there|below, downstairs,
-  =privates, private|lady|girl parts|bits|area, =bits, crotch, genital, vag, fanny, hoo ha, coochie,
-  nether regions, intimate area?, between legs, vajayjay`;
+const DISCHARGE = `discharge, cervical? mucus|mucous|fluid, cm, =secretions,
+  stuff|fluid in|on underwear|knickers|pants|panties, stuff|fluid when i wipe`;
+const VULVA = `vagina, vaginal, vaginally, vulva, vulval, vulvar, labia, down there|below,
+  downstairs, =privates, private|lady|girl parts|bits|area, =bits, crotch, genital, vag, fanny,
+  hoo ha, coochie, nether regions, intimate area?, between legs, vajayjay`;
 
 const dischargeThatIs = (detail: string) => ({ topic: DISCHARGE, detail });
 
@@ -29,17 +30,17 @@ export const DISCHARGE_WORDINGS = {
   discharge_egg_white: {
     names: 'ewcm, fertile mucus|cm|discharge, spinnbarkeit',
     pairs: [
-      dischargeThatIs(`raw? egg white, eggwhite, raw egg, eggy, stretchy, stretch, slippery, stringy,
-        slimy, jelly, elastic`),
+      dischargeThatIs(`raw? egg white, eggwhite, raw egg, eggy, stretchy, stretch, slippery,
+        stringy, slimy, jelly, elastic`),
       { topic: 'stretchy, slippery', detail: 'raw? egg white, =clear' },
     ],
   },
   discharge_unusual: {
     pairs: [
       dischargeThatIs(`unusual, weird, odd, strange, funny, funky, abnormal, different, =off, smell,
-        smelly, stinky, stink, fishy, foul, odour, odor, green, greenish, yellow, yellowish, yellowy,
-        grey, gray, greyish, grayish, cottage cheese, clumpy, chunky, lumpy, curd, frothy, foamy,
-        not look|smell? normal|right`),
+        smelly, stinky, stink, fishy, foul, odour, odor, green, greenish, yellow, yellowish,
+        yellowy, grey, gray, greyish, grayish, cottage cheese, clumpy, chunky, lumpy, curd, frothy,
+        foamy, not look|smell? normal|right`),
       { topic: VULVA, detail: 'fishy, smell, smelly, odour, odor' },
     ],
   },
@@ -66,7 +67,8 @@ export const BODY_WORDINGS = {
   },
   chills: {
     names: `=chills, shiver, shivery, ${CANNOT} get|stay|keep warm, ${CANNOT} warm up, goosebumps,
-      teeth are|were? chattering, cold sweat|flash, =chilled|cold|frozen to bone, shaking with cold`,
+      teeth are|were? chattering, cold sweat|flash, =chilled|cold|frozen to bone,
+      shaking with cold`,
     feelings: '=freezing, =chilly, cold',
   },
   fever: {
@@ -85,7 +87,7 @@ export const BODY_WORDINGS = {
     ],
   },
   clots: {
-    names: 'clot, clotty',
+    names: 'blood? clot, clotty',
     pairs: [
       { topic: 'blood, period, flow, pad, cup', detail: 'clump, chunk, lump, jelly, glob, blob' },
     ],
@@ -95,8 +97,9 @@ export const BODY_WORDINGS = {
     pairs: [
       {
         topic: `pee, =peed, wee, =weed, urinate, bladder, need|${HAVE} to pee|wee|urinate,
-          need toilet|loo|bathroom, for|need|${HAVE} a pee|wee, piss, tinkle, run|trip|${GO}|been to toilet|loo|bathroom|restroom,
-          toilet|loo|bathroom trip|break, need|${HAVE} to go|use to? toilet|loo|bathroom`,
+          need toilet|loo|bathroom, for|need|${HAVE} a pee|wee, piss, tinkle,
+          run|trip|${GO}|been to toilet|loo|bathroom|restroom, toilet|loo|bathroom trip|break,
+          need|${HAVE} to go|use to? toilet|loo|bathroom`,
         detail: OFTEN,
       },
     ],
@@ -142,9 +145,9 @@ export const EVENT_WORDINGS = {
     pairs: [
       {
         topic: SEX,
-        detail: `unprotected, no|without|forgot|skipped using? ${BARRIER}, pull out, withdrawal, raw,
-          not|never use|wear|have ${BARRIER}|anything|1, no|without birth control, without anything|1,
-          ${BROKEN_CONDOM}, not bother with ${BARRIER}`,
+        detail: `unprotected, no|without|forgot|skipped using? ${BARRIER}, pull out, withdrawal,
+          raw, not|never use|wear|have ${BARRIER}|anything|1, no|without birth control,
+          without anything|1, ${BROKEN_CONDOM}, not bother with ${BARRIER}`,
         isOutcome: true,
       },
     ],

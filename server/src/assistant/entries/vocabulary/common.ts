@@ -10,12 +10,13 @@ export const BE = 'am|is|are|was|were|be|been';
 export const CANNOT = 'can|could not';
 
 /** What can be said of many topics. */
-export const GOOD = `good, great, amazing, =wonderful, fantastic, brilliant, excellent, =lovely, nice,
-  awesome, perfect, best, incredible, fab, fabulous, beautiful, beautifully, glorious, superb`;
+export const GOOD = `good, great, amazing, =wonderful, fantastic, brilliant, excellent, =lovely,
+  nice, awesome, perfect, best, incredible, fab, fabulous, beautiful, beautifully, glorious,
+  superb`;
 
 export const BAD = `bad, badly, awful, terrible, horrible, horrid, =dreadful, horrendous, horrific,
-  worst, rough, rubbish, crap, crappy, shit, shitty, lousy, poor, poorly, atrocious, trash,
-  garbage, shocking, =sucked, rotten, not good|great`;
+  worst, rough, rubbish, crap, crappy, shit, shitty, lousy, poor, poorly, atrocious, trash, garbage,
+  shocking, =sucked, rotten, not good|great`;
 
 export const HIGH = `high, higher, sky high, through roof, off charts|scale, increased, raised,
   elevated, huge, massive, enormous, crazy, insane, wild, =raging, strong, soaring, spiked, surge,
@@ -25,7 +26,8 @@ export const LOW = `low, lower, zero, 0, nil, non existent, nonexistent, down, d
   crash, slump, tanked, plummeted, rock bottom, on|through floor, dead, flat, poor, reduced,
   decreased, missing, mia, lacking, in gutter|toilet|bin, left building|chat, shot, out window`;
 
-export const OFTEN = `a lot, lots, loads, tons, constant, constantly, nonstop, non stop, all the time,
-  all day|night|morning|afternoon, so|too much, more, more|so|very|really often, frequent, frequently, forever, endless, always, heaps, like racehorse|crazy|mad, again and again,
-  every #|few|half|couple? minutes|hours|seconds, #|many|million|hundred|dozen times,
-  ${KEEP}, ${CANNOT} stop`;
+export const OFTEN = `a lot, lots, loads, tons, constant, constantly, nonstop, non stop,
+  all the time, all day|night|morning|afternoon, so|too much, more, more|so|very|really often,
+  frequent, frequently, forever, endless, always, heaps, like racehorse|crazy|mad, again and again,
+  every #|few|half|couple? minutes|hours|seconds, #|many|million|hundred|dozen times, ${KEEP},
+  ${CANNOT} stop`;

@@ -1,4 +1,4 @@
-import { BAD, BE, CANNOT, FEEL, GET, GO, HAVE, HIGH, KEEP, LOW } from './common';
+import { BAD, BE, CANNOT, COME, FEEL, GET, GO, HAVE, HIGH, KEEP, LOW } from './common';
 import { CARBS, CHOCOLATE, FRIED_FOOD, SALTY_FOOD, SWEETS } from './food';
 import { BELLY } from './pain';
 import type { SymptomWordings } from './wording';
@@ -8,13 +8,15 @@ const VOMIT = 'vomit|puke|barf|hurl|spew|vom|chunder';
 
 export const DIGESTION_WORDINGS = {
   bloating: {
-    names: `bloat, bloaty, distended, food baby, ${FEEL} beached? balloon|whale|blimp, ${FEEL} beach ball,
-      look|=am #? months pregnant, look pregnant, blown|blew|puffed|swollen up balloon`,
+    names: `bloat, bloaty, distended, food baby, ${FEEL} beached? balloon|whale|blimp,
+      ${FEEL} beach ball, look|=am #? months pregnant, look pregnant,
+      blown|blew|puffed|swollen up balloon`,
     pairs: [
       {
         topic: `${BELLY}, lower belly|stomach|tummy|abdomen, middle`,
-        detail: `swollen, swell, puffy, puffed up?, balloon, huge, massive, enormous, inflated, blown up,
-          tight, drum, stick out, beach ball, hard, round, twice size, bulging, watermelon, full air, about to pop|burst`,
+        detail: `swollen, swell, puffy, puffed up?, balloon, huge, massive, enormous, inflated,
+          blown up, tight, drum, stick out, beach ball, hard, round, twice size, bulging,
+          watermelon, full air, about to pop|burst`,
       },
       {
         topic: 'jeans, trousers, pants, waistband, skirt, =leggings',
@@ -26,17 +28,19 @@ export const DIGESTION_WORDINGS = {
   nausea: {
     names: `nausea, nauseous, nauseated, queasy, ${FEEL} sick|sicky|pukey|sickly, pukey, bilious,
       sick to stomach, morning|motion|travel|car|sea sickness, carsick, seasick, retch, gagging,
-      dry heave, green around gills, waves sickness, vomit sensation|feeling|feel, make|made me sick|gag,
-      going|about|want|need|urge to ${VOMIT}|gag, going|about|want|need|urge to throw up,
-      going|about|want to be sick, might|could|may|nearly|almost|${FEEL} ${VOMIT},
+      dry heave, green around gills, waves sickness, vomit sensation|feeling|feel,
+      make|made me sick|gag, going|about|want|need|urge to ${VOMIT}|gag,
+      going|about|want|need|urge to throw up, going|about|want to be sick,
+      might|could|may|nearly|almost|${FEEL} ${VOMIT},
       might|could|may|nearly|almost|${FEEL} throw|threw up, might|could|may be sick`,
     feelings: '=sick',
     pairs: [{ topic: BELLY, detail: 'churn, turn, unsettled, flip, somersault, lurch, rolling' }],
   },
   vomiting: {
-    names: `${VOMIT}, throw|threw|thrown|chuck|brought|sicked up, =was|=been|=being|=got sick, upchuck,
-      ${CANNOT} keep anything|food|it|water|breakfast|lunch|dinner down, came straight|right? back up, through up,
-      lost breakfast|lunch|dinner, threw|brought breakfast|lunch|dinner|it|everything back? up`,
+    names: `${VOMIT}, throw|threw|thrown|chuck|brought|sicked up, =was|=been|=being|=got sick,
+      upchuck, ${CANNOT} keep anything|food|it|water|breakfast|lunch|dinner down,
+      came straight|right? back up, through up, lost breakfast|lunch|dinner,
+      threw|brought breakfast|lunch|dinner|it|everything back? up`,
   },
   constipation: {
     names: `constipated, =backed|blocked|bunged|clogged|plugged|=stopped up, rabbit droppings,
@@ -46,8 +50,8 @@ export const DIGESTION_WORDINGS = {
     pairs: [{ topic: STOOL, detail: 'hard, strain, pellet, stuck, sluggish' }],
   },
   diarrhea: {
-    names: `diarrhea, diarrhoea, the =runs|=trots|=shits|=squits|=squirts|=scutters, 
-      delhi belly, period =poops|=shits, ${GO}|run straight|right through me`,
+    names: `diarrhea, diarrhoea, the =runs|=trots|=shits|=squits|=squirts|=scutters, delhi belly,
+      period =poops|=shits, ${GO}|run straight|right through me`,
     pairs: [
       { topic: STOOL, detail: 'loose, runny, watery, liquid, explosive' },
       { topic: BELLY, detail: 'runny, =running, loose' },
@@ -59,7 +63,8 @@ export const DIGESTION_WORDINGS = {
     feelings: 'windy, =wind',
   },
   heartburn: {
-    names: 'heartburn, heart burn, acid? reflux, indigestion, gerd, dyspepsia, =acidity, acid burp',
+    names: `heartburn, heart burn, acid? reflux, indigestion, gerd, dyspepsia, =acidity, acid burp,
+      acid ${KEEP}|is? ${COME}|rise|creep back? up`,
     pairs: [
       { topic: 'chest, throat, oesophagus, esophagus, breastbone', detail: 'burn, acid, on fire' },
     ],
@@ -75,22 +80,22 @@ export const DIGESTION_WORDINGS = {
       { topic: 'appetite', detail: `${LOW}, ${BAD}, small, tiny` },
       {
         topic: 'food, =eating',
-        detail:
-          'unappealing, not|no|zero appeal|interest, not sound|look good, turn stomach, last thing',
+        detail: `unappealing, not|no|zero appeal|interest, not sound|look good, turn stomach,
+          last thing`,
       },
     ],
   },
 } satisfies SymptomWordings;
 
 const CRAVING = `crave|desire|yearn|hanker|longing|need for?, want, fancy, =pining for?, tempted by,
-  dying|desperate|gagging|gasping|itching|aching|fiending|feening|keen|mad|appetite|taste for,
-  hanging|crying out? for, lusting after, demand, fixated on, on the brain, nothing but,
- 
-  could|would kill|die for, could|would murder|demolish|devour|inhale|smash, in mood for, jonesing,
-  dream about|of, ${CANNOT} stop thinking about|of, ${KEEP}|only think about|of, all i can think about, ${CANNOT} get enough, obsessed with,
-  want|need|dying|urge to eat, urge|hungry|screaming|begging for, give|get|bring me, gimme,
-  would give|do anything for, calling name|me, would love, would sell|trade|swap soul|kidney? for?, ${FEEL} eating,
-  must ${HAVE}, reaching for, fantasising|fantasizing about, could go for`;
+  dying|desperate|gagging|gasping|fiending|feening|keen|taste for, hanging|crying out? for,
+  lusting after, demand, fixated on, on the brain, nothing but, could|would kill|die for,
+  could|would murder|demolish|devour|inhale|smash, in mood for, jonesing, dream about|of,
+  ${CANNOT} stop thinking about|of, ${KEEP}|only think about|of, all i can think about,
+  ${CANNOT} get enough, obsessed with, want|need|dying|urge to eat, urge|screaming|begging for,
+  give|get|bring me, gimme, would give|do anything for, calling name|me, would love,
+  would sell|trade|swap soul|kidney? for?, ${FEEL} eating, must ${HAVE}, reaching for,
+  fantasising|fantasizing about, could go for`;
 
 const cravingFor = (detail: string) => [{ topic: CRAVING, detail }];
 

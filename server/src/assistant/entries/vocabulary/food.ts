@@ -1,5 +1,6 @@
-export const CHOCOLATE = `chocolate cake|bar|biscuit|cookie?, chocolate ice cream, chocolatey, cocoa,
-  brownie, nutella, cadbury, dairy milk, snickers, kitkat, kit kat, twix, maltesers, hershey, lindt`;
+export const CHOCOLATE = `chocolate cake|bar|biscuit|cookie?, chocolate ice cream, chocolatey,
+  cocoa, brownie, nutella, cadbury, dairy milk, snickers, kitkat, kit kat, twix, maltesers, hershey,
+  lindt`;
 
 export const SWEETS = `sweet, sugar, sugary, candy, sweeties, dessert, pudding, cake, cupcake,
   cookie, biscuit, ice cream, icecream, donut, doughnut, pastry, gummy, haribo, lolly, skittles,
@@ -13,8 +14,9 @@ export const CARBS = `carb, carby, carbohydrate, starchy, stodge, stodgy, bread,
   sourdough, crumpet, ramen`;
 
 export const FRIED_FOOD = `deep? =fried chicken|food|rice?, greasy, grease, =fries, fry up, burger,
-  cheeseburger, nugget, wings, fast|junk|oily|fatty food, fish and chips, chippy, chip shop =chips?, =chips and|with gravy|curry, cheesy =chips,
-  greasy|hot =chips, onion ring, mcdonalds, mcdonald, maccies, kfc, hash brown, battered, tempura`;
+  cheeseburger, nugget, wings, fast|junk|oily|fatty food, fish and chips, chippy, chip shop =chips?,
+  =chips and|with gravy|curry, cheesy =chips, greasy|hot =chips, onion ring, mcdonalds, mcdonald,
+  maccies, kfc, hash brown, battered, tempura`;
 
 export const FOOD = `${CHOCOLATE}, ${SWEETS}, ${SALTY_FOOD}, ${CARBS}, ${FRIED_FOOD}, salad, soup,
   sandwich, sarnie, toastie, wrap, burrito, taco, quesadilla, nachos, curry, dal, dhal, stew, chili,
@@ -23,5 +25,5 @@ export const FOOD = `${CHOCOLATE}, ${SWEETS}, ${SALTY_FOOD}, ${CARBS}, ${FRIED_F
   chicken, beef, steak, pork, lamb, turkey, ham, fish, salmon, tuna, prawn, shrimp, tofu, beans,
   lentil, chickpea, quinoa, couscous, veg, veggies, vegetable, broccoli, spinach, avocado, fruit,
   apple, banana, berries, orange, grapes, yogurt, yoghurt, cheese, porridge, oatmeal, oats, granola,
-  muesli, pancake, waffle, croissant, smoothie, protein shake|bar, nuts, cracker, leftovers, takeaway,
-  takeout, bolognese, meatball, fajita, barbecue, bbq`;
+  muesli, pancake, waffle, croissant, smoothie, protein shake|bar, nuts, cracker, leftovers,
+  takeaway, takeout, bolognese, meatball, fajita, barbecue, bbq`;

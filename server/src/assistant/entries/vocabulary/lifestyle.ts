@@ -1,7 +1,7 @@
 import type { ContraceptionMethod, ExerciseType } from '@tidewren/core';
 import { GET, HAVE, TAKE } from './common';
 import { FOOD } from './food';
-import type { Wording } from './wording';
+import { wordSet, type Wording } from './wording';
 
 export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
   Walk: { names: 'dog|power? walk, stroll, hike, ramble, trek, hillwalk, bushwalk, took dog out' },
@@ -21,24 +21,25 @@ export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
   Swim: { names: 'swim, swam, swum, =laps, =lengths, aqua aerobics|fit, in pool' },
   Dance: { names: 'dance, zumba, ballet, salsa, hip hop' },
   Sport: {
-    names: `sport, football, soccer, footy, netball, basketball, volleyball, tennis, badminton, squash,
-      padel, pickleball, hockey, rugby, cricket, softball, baseball, lacrosse, golf, climb, =bouldering,
-      =boxing, kickboxing, karate, judo, taekwondo, jiu jitsu, martial arts, muay thai, gymnastics,
-      skate, ski, snowboard, surf, kayak, paddleboard, cheerleading, =athletics, frisbee, trampoline,
-      horse|horseback riding, camogie, handball, dodgeball, rounders, =fencing, wrestling, canoe,
-      rollerblade, skateboard, water polo, =sparring, mma, bjj, boxercise, track|cheer practice, cross country`,
+    names: `sport, football, soccer, footy, netball, basketball, volleyball, tennis, badminton,
+      squash, padel, pickleball, hockey, rugby, cricket, softball, baseball, lacrosse, golf, climb,
+      =bouldering, =boxing, kickboxing, karate, judo, taekwondo, jiu jitsu, martial arts, muay thai,
+      gymnastics, skate, ski, snowboard, surf, kayak, paddleboard, cheerleading, =athletics,
+      frisbee, trampoline, horse|horseback riding, camogie, handball, dodgeball, rounders, =fencing,
+      wrestling, canoe, rollerblade, skateboard, water polo, =sparring, mma, bjj, boxercise,
+      track|cheer practice, cross country`,
   },
   Workout: {
-    names: `workout, work out, exercise, gym, gymmed, did =skipping, cardio, hiit, =circuits, circuit training, bootcamp,
-      boot camp, aerobics, elliptical, cross trainer, stairmaster, =rowing, =rowed, rower, =training,
-      =trained, jump|skipping rope, =fitness, pe, tabata`,
+    names: `workout, work out, exercise, gym, gymmed, did =skipping, cardio, hiit, =circuits,
+      circuit training, bootcamp, boot camp, aerobics, elliptical, cross trainer, stairmaster,
+      =rowing, =rowed, rower, =training, =trained, jump|skipping rope, =fitness, pe, tabata`,
   },
 };
 
-const PILL = `mini|combined|contraceptive? pill, birth control pill?, contraceptive, contraception, bcp,
-  ocp, minipill, microgynon, rigevidon, yasmin, yaz, cerazette, cerelle, desogestrel`;
-const RENEWED = `change, new, fresh, replace, swap, switch, put, apply, insert, =fitted, =placed, stuck,
-  ${GET}, ${HAVE}, log, add`;
+const PILL = `mini|combined|contraceptive? pill, birth control pill?, contraceptive, contraception,
+  bcp, ocp, minipill, microgynon, rigevidon, yasmin, yaz, cerazette, cerelle, desogestrel`;
+const RENEWED = `change, new, fresh, replace, swap, switch, put, apply, insert, =fitted, =placed,
+  stuck, ${GET}, ${HAVE}, log, add`;
 
 export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
   Pill: {
@@ -47,7 +48,8 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
     pairs: [
       {
         topic: PILL,
-        detail: `${TAKE}, =had, popped, swallowed, remembered, done, log, add, mark, record, tick, check`,
+        detail: `${TAKE}, =had, popped, swallowed, remembered, done, log, add, mark, record, tick,
+          check`,
       },
     ],
   },
@@ -73,8 +75,8 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
   Injection: {
     pairs: [
       {
-        topic:
-          'depo shot|injection|jab?, contraceptive shot|jab|injection, birth control shot|injection, injection, sayana',
+        topic: `depo shot|injection|jab?, contraceptive shot|jab|injection,
+          birth control shot|injection, injection, sayana`,
         detail: `${RENEWED}, done`,
       },
     ],
@@ -98,9 +100,9 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
   'Emergency pill': {
     pairs: [
       {
-        topic:
-          'morning after pill, plan b, emergency pill|contraception|contraceptive, ellaone, levonelle',
-        detail: `=took, =taken, =had, =used, =got, log, add`,
+        topic: `morning after pill, plan b, emergency pill|contraception|contraceptive, ellaone,
+          levonelle`,
+        detail: '=took, =taken, =had, =used, =got, log, add',
       },
     ],
   },
@@ -122,16 +124,21 @@ export const MEAL_WORDING: Wording = {
 
 export const TRAVEL_WORDING: Wording = {
   names: `travel, flew, flown, =flying, flight, jet lag, jetlag, road|work|business|day|school trip,
-    on trip|plane|holiday|vacation|vacay|road|ferry, =trip to, long haul|drive|journey, abroad, overseas,
-    time zone, timezone, =landed in|at, red eye, layover, in transit, out town, away for work, airport,
-    train|coach|ferry|eurostar|plane up|down|back? to|from|journey|ride, drove|=driving up|down|across,
-    drove|=driving for? # hours, # hours drive|train|bus|coach|journey,
-    drove|=driving to #name, arrived|=am in #name, in #name for work|weekend|week|conference,
+    on trip|plane|holiday|vacation|vacay|road|ferry, =trip to, long haul|drive|journey, abroad,
+    overseas, time zone, timezone, =landed in|at, red eye, layover, in transit, out town,
+    away for work, airport, train|coach|ferry|eurostar|plane up|down|back? to|from|journey|ride,
+    drove|=driving up|down|across, drove|=driving for? # hours,
+    # hours drive|train|bus|coach|journey, drove|=driving to #name, arrived in #name,
+    in #name for work|weekend|week|conference,
     ${GET}|came? back|home from #name|holiday|vacation|trip`,
 };
 
 export const STRESS_WORDING: Wording = {
-  names: `stress, stressy, =overwhelmed, =overwhelming me, frazzled, under lot|much|loads|huge? pressure, so much pressure, =swamped,
-    burnt|burned out, burnout, at wits|wit end, end tether|rope, stretched thin, overworked,
-    tearing|pulling hair out, =pressured, drowning in work|deadlines|homework`,
+  names: `stress, stressy, =overwhelmed, =overwhelming me, frazzled,
+    under lot|much|loads|huge? pressure, so much pressure, =swamped, burnt|burned out, burnout,
+    at wits|wit end, end tether|rope, stretched thin, overworked, tearing|pulling hair out,
+    =pressured, drowning in work|deadlines|homework`,
 };
+
+export const HIGH_STRESS_WORDS = wordSet(`high, roof, max, extreme, major, huge, lot, loads, much,
+  overwhelmed`);

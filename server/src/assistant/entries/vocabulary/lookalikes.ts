@@ -7,46 +7,55 @@ const EXERCISES = Object.values(EXERCISE_WORDINGS)
   .map(({ names }) => names)
   .join();
 
+const NOT_A_PERIOD = `so much for, over #? day|week|month late|overdue, day|days =left,
+  before|until period =started|=came|=ended|began|arrived,
+  trial|free|grace|notice|exam|waiting|class|lunch|study|#th|probation|cooling period,
+  period drama|piece, period of, period pants|underwear|tracker|app|product|cup|supplies,
+  next period, cash|work|traffic flow, flew|flying|flown by|through,
+  =spotted a|an|the|my|him|her|them|it, the #th time|thing|1|half|week`;
+
+const NOT_A_MOOD = `happy birthday|anniversary|holidays|christmas|easter,
+  happy hours|meal|to|with|ending, happy for you|her|him|them, happy new year,
+  happy monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend, calm down, keep|stay calm,
+  sad to|film|movie|song|news|story|book|ending, that is sad, confident that, time|case sensitive,
+  sensitive skin|teeth|topic|subject|data|information, sensitive to, light|sound|noise sensitivity,
+  for crying out loud, anxious to, cry|cried laughing, cry|cried with laughter,
+  =be happy|calm|confident`;
+
+const NOT_AN_ACTIVITY = `stopped|quit =taking pill, flight|trip got|was|is? cancelled|canceled,
+  run|ran late|errand|into|behind|low|bath|meeting, run|ran # minutes|hours late|behind,
+  # minutes|hours late|early|later|away, in long run, school run, nose is? running,
+  =walked into|out, work out why|how|what|when|if|whether|well|fine,
+  it|that|things|everything worked out, time flew, travel mug|size|agent|insurance,
+  stress ball|test|fracture, iron|vitamin|sleeping|allergy|magnesium pill|tablet,
+  covid|blood|driving|maths|math|strep|flu|sti|std|ovulation|lh|opk|urine|smear|drug|eye test,
+  test =positive|negative for, love|hate|enjoy|miss =travelling|=traveling|=flying`;
+
+const NOT_A_SYMPTOM = `=tired|sick of, sick and tired of?, sick day|leave|note, off|in|=am sick,
+  =sleep tight, hunger games, pain in the neck|ass|arse|butt|bum|backside, what a pain|headache,
+  is|was such a pain|headache, cramp style, =gas station|bill|price|tank|stove|cooker|leak|money,
+  out of =gas, cabin|baby|hay|spring|football|cricket|cup|election|wedding fever, fever dream|pitch,
+  hungry for success|knowledge|adventure, itch to, dream job|house|come, ${BE}|${COME}|${GO} =back,
+  ${GET} =back from|home|to|in|into, =back home, =back to work|school|normal,
+  =head out|home|off|to|over, =heads up, parking|blind|sweet|soft|hot|good spot,
+  slept in bed|car|tent|hotel|room|spare, a cold`;
+
 /** Wording that holds a word of some entry and means none. Being longer or nearer, it wins. */
 export const LOOKALIKES: Wording = {
-  names: `=tired|sick of, sick and tired of?, sick day|leave|note, off|in|=am sick,
-    happy birthday|anniversary|holidays|christmas|easter|hours|meal|to|with|for|ending,
-    happy new year, happy monday|tuesday|wednesday|thursday|friday|saturday|sunday|weekend,
-    calm down, =sleep tight, keep|stay calm, sad to|that|film|movie|song|news|story|book|ending, that is sad,
-    confident that|in, time|case sensitive, sensitive skin|teeth|topic|subject|data|information,
-    sensitive to, light|sound|noise sensitivity, for crying out loud, so much for, over #? day|week|month,  day|days =left, hunger games,
-    before|until period =started|=came|=ended|began|arrived, stopped|quit =taking pill,
-    flight|trip got|was|is? cancelled|canceled, anxious to,
-    cry|cried laughing,
-    cry|cried with laughter, pain in the neck|ass|arse|butt|bum|backside, what a pain|headache,
-    is|was such a pain|headache, cramp style, =gas station|bill|price|tank|stove|cooker|leak|money,
-    out of =gas, cabin|baby|hay|spring|football|cricket|cup|election|wedding fever,
-    fever dream|pitch, hungry for, itch to, dream job|house|come,
-    ${BE}|${COME}|${GO} =back, ${GET} =back from|home|to|in|into, =back again|home|from|to|at,
-    =head out|home|off|to|over, =heads up, parking|blind|sweet|soft|hot|good spot,
-    run|ran late|errand|into|behind|low|around|bath|meeting, run|ran # minutes|hours late|behind,
-    # minutes|hours late|early|later|away, in long run, school run, nose is? running, walk in|into|out,
-    work out why|how|what|when|if|whether|well|fine, it|that|things|everything worked out,
-    trial|free|grace|notice|exam|waiting|class|lunch|study|#th|probation|cooling period, period drama|piece,
-    period of, period pants|underwear|tracker|app|product|cup|supplies, next period, cash|work|traffic flow,
-    time flew, flew|flying|flown by|through, =be happy|calm|confident, travel mug|size|agent|insurance, stress ball|test|fracture,
-    slept in bed|car|tent|hotel|room|spare, iron|vitamin|sleeping|allergy|magnesium pill|tablet,
-    covid|blood|driving|maths|math|strep|flu|sti|std|ovulation|lh|opk|urine|smear|drug|eye test,
-    test =positive|negative for,  a cold,
-    
-    =spotted a|an|the|my|him|her|them|it, the #th time|thing|1|half|week, love|hate|enjoy|miss =travelling|=traveling|=flying`,
+  names: [NOT_A_PERIOD, NOT_A_MOOD, NOT_AN_ACTIVITY, NOT_A_SYMPTOM].join(),
   pairs: [
     {
       topic: 'meet, met, late, ready, time, break, stop, home',
       detail: 'for breakfast|lunch|dinner',
     },
     {
-      topic:
-        'buy, bought, need, want, out of, pack, find, stock up, pick up, allergic, order, price',
+      topic: `buy, bought, need, want, out of, pack, find, stock up, pick up, allergic, order,
+        price`,
       detail: PAINKILLER,
     },
     {
-      topic: `watch, love, hate, =enjoy, =miss, book, buy, bought, ticket, tv, shoes, =bag, kit, mat, clothes, membership, =leggings, pants, stolen`,
+      topic: `watch, love, hate, =enjoy, =miss, book, buy, bought, ticket, tv, shoes, =bag, kit,
+        mat, clothes, membership, =leggings, pants, stolen`,
       detail: EXERCISES,
     },
     {

@@ -7,26 +7,27 @@ const PAIN = 'pain, ache, achy, hurt, sore';
 /** Hurts, and badly. */
 const AGONY = 'killing me?, =kills, agony, murder, murdering me';
 
-export const HURTS = `${PAIN}, ${AGONY}, tender, throb, twinge, stab, stabby, pang, discomfort, ouch,
-  =ow, playing|acting up, giving me grief|trouble|hell|gyp|jip|bother, bothering|troubling me, in bits,
-  screaming, niggle, on fire`;
+export const HURTS = `${PAIN}, ${AGONY}, tender, throb, twinge, stab, stabby, pang, discomfort,
+  ouch, =ow, playing|acting up, giving me grief|trouble|hell|gyp|jip|bother, bothering|troubling me,
+  in bits, screaming, niggle, on fire`;
 
 const HEADACHE = 'headache, headachy, headachey';
 const MIGRAINE = 'migraine headache|attack?';
-const CRAMPS = `=cramp, =cramps, =cramping, crampy, =got? period|menstrual|pms pain|ache|cramp, cramp|crampy pain, dysmenorrhea,
-  dysmenorrhoea, stomachache, tummyache, bellyache`;
+const CRAMPS = `=cramp, =cramps, =cramping, crampy, =got? period|menstrual|pms pain|ache|cramp,
+  cramp|crampy pain, dysmenorrhea, dysmenorrhoea, stomachache, tummyache, bellyache`;
 const BACKACHE = `backache, ${BE} =back pain|ache, lumbago, sciatica`;
 
 export const BELLY = 'stomach, tummy, belly, abdomen, abdominal, tum, gut, insides';
 
-export const BREASTS = 'breast, boob, boobies, tits, titties, nipple, nips, bbs, bust, the =girls';
+const BREASTS = 'breast, boob, boobies, tits, titties, nipple, nips, bbs, bust, the =girls';
 
-export const PAINKILLER = `painkiller, pain killer|relief|reliever|meds|medication|medicine|pill|tablet,
-  ibuprofen, ibu, advil, motrin, nurofen, brufen, paracetamol, acetaminophen, tylenol, panadol,
-  naproxen, aleve, naprogesic, midol, pamprin, feminax, aspirin, excedrin, anadin, codeine, codamol,
-  cocodamol, solpadeine, mefenamic, ponstan, diclofenac, voltaren, voltarol, buscopan, nsaid,
-  anti inflammatory, sumatriptan, triptan, migraleve, calpol, tramadol, meftal, dolo, crocin,
-  combiflam, panado, myprodol, mybulen, felvin, disprin, ketorolac, rizatriptan, imitrex, analgesic`;
+export const PAINKILLER = `painkiller,
+  pain killer|relief|reliever|meds|medication|medicine|pill|tablet, ibuprofen, ibu, advil, motrin,
+  nurofen, brufen, paracetamol, acetaminophen, tylenol, panadol, naproxen, aleve, naprogesic, midol,
+  pamprin, feminax, aspirin, excedrin, anadin, codeine, codamol, cocodamol, solpadeine, mefenamic,
+  ponstan, diclofenac, voltaren, voltarol, buscopan, nsaid, anti inflammatory, sumatriptan, triptan,
+  migraleve, calpol, tramadol, meftal, dolo, crocin, combiflam, panado, myprodol, mybulen, felvin,
+  disprin, ketorolac, rizatriptan, imitrex, analgesic`;
 
 export const PAIN_WORDINGS = {
   cramps: {
@@ -47,7 +48,8 @@ export const PAIN_WORDINGS = {
       {
         topic: '=head, temple, skull, forehead, behind left|right? eye',
         detail: `${HURTS}, pound, split, bang, thump, pressure, explode, burst, hammer, pulse, vice,
-          vise, squeeze, crush, tight band, tension, going|about to explode|burst|split, drill, jackhammer`,
+          vise, squeeze, crush, tight band, tension, going|about to explode|burst|split, drill,
+          jackhammer`,
       },
     ],
   },
@@ -71,8 +73,8 @@ export const PAIN_WORDINGS = {
   pelvic_pain: {
     pairs: [
       {
-        topic: `pelvis, pelvic, groin, pubic, lower|low abdomen|abdominal|belly|stomach|tummy, ovary,
-          low down? in abdomen|belly|stomach|tummy, low down, between hip, cervix`,
+        topic: `pelvis, pelvic, groin, pubic, lower|low abdomen|abdominal|belly|stomach|tummy,
+          ovary, low down? in abdomen|belly|stomach|tummy, low down, between hip, cervix`,
         detail: `${HURTS}, pressure, heavy, dragging`,
       },
     ],
@@ -109,19 +111,20 @@ export const PAIN_WORDINGS = {
     ],
   },
   severe_pain: {
-    names: `agony, doubled|doubling over, excruciating, agonising, agonizing, writhing`,
+    names: 'agony, doubled|doubling over, excruciating, agonising, agonizing, writhing',
     pairs: [
       {
         topic: `${PAIN}, ${HEADACHE}, ${MIGRAINE}, ${CRAMPS}, ${BACKACHE}`,
-        detail: `${BAD}, =severe, =severely, unbearable, excruciating, agonising, agonizing, intense,
-          brutal, killer, crippling, debilitating, =extreme, insane, vicious, savage, nasty, unreal,
-          evil, hell, hellish, blinding, violent, intolerable, torture, wicked, monster, =raging,
-          8/10, 9/10, 10/10, 8|9|10 out 10, through roof, off charts, next level, dying,
-          ${CANNOT} move|walk, can|could barely|hardly move|walk|stand`,
+        detail: `${BAD}, =severe, =severely, unbearable, excruciating, agonising, agonizing,
+          intense, brutal, killer, crippling, debilitating, =extreme, insane, vicious, savage,
+          nasty, unreal, evil, hell, hellish, blinding, violent, intolerable, torture, wicked,
+          monster, =raging, 8/10, 9/10, 10/10, 8|9|10 out 10, through roof, off charts, next level,
+          dying, ${CANNOT} move|walk, can|could barely|hardly move|walk|stand`,
       },
     ],
   },
   pain_relief: {
-    names: `${PAINKILLER}, ${TAKE}|${HAVE} something|meds|medicine|medication|tablet|=pills for, ${TAKE} a pill for`,
+    names: `${PAINKILLER}, ${TAKE}|${HAVE} something|meds|medicine|medication|tablet|=pills for,
+      ${TAKE} a pill for`,
   },
 } satisfies SymptomWordings;

@@ -2,8 +2,9 @@ import type { Flow } from '@tidewren/core';
 import { COME, GET, GO } from './common';
 import type { Wording } from './wording';
 
-const PERIOD = `period, menses, menstruation, aunt|auntie|aunty flo|flow, flo, af, shark week, monthlies,
-  time month, totm, crimson|red tide|wave, monthly visitor, mother nature, the painters, code red`;
+const PERIOD = `period, menses, menstruation, aunt|auntie|aunty flo|flow, flo, af, shark week,
+  monthlies, time month, totm, crimson|red tide|wave, monthly visitor, mother nature, the painters,
+  code red`;
 const GOT_PERIOD = `=got|=gotten 1th? period, after getting period, ${COME} on period`;
 const BLEEDING = 'bleed, bled, menstruating, flow';
 
@@ -15,18 +16,18 @@ export const PERIOD_WORDINGS: Record<'started' | 'ended', Wording> = {
   started: {
     names: `${GOT_PERIOD}, cd 1, cycle day 1, new cycle, painters are in, woke up? to|with period,
       it is time month, guess who got her period`,
-    feelings: `=came|=come on, day 1`,
+    feelings: '=came|=come on, day 1',
     pairs: [
       {
         topic: PERIOD,
-        detail: `=came, =come, arrived, here, show|turn|rock up, =showed, hit, landed, kicked in|off,
-          is|came back, returned, in town, visiting, made appearance|entrance, appeared, struck,
-          upon me|us, hello, welcome, surprised me, paid visit`,
+        detail: `=came|=come on?, arrived, here, show|turn|rock up, =showed, hit, landed,
+          kicked in|off, is|came back, returned, in town, visiting, made appearance|entrance,
+          appeared, struck, upon me|us, hello, welcome, surprised me, paid visit`,
       },
       {
         topic: `${PERIOD}, ${BLEEDING}, =cycle`,
-        detail:
-          '=started, =start, =starting, began, begun, =begins, =beginning, day 1, the? 1th day, onset',
+        detail: `=started, =start, =starting, began, begun, =begins, =beginning, day 1,
+          the? 1th day, onset`,
       },
     ],
   },
@@ -35,8 +36,8 @@ export const PERIOD_WORDINGS: Record<'started' | 'ended', Wording> = {
     pairs: [
       {
         topic: `${PERIOD}, ${BLEEDING}`,
-        detail: `=ended, =end, =finished, =stopped, =got? over, done, gone, went away, wrapped up, no more,
-          last|final day, =left, ceased, packed up|bags, goodbye, bye, dried up`,
+        detail: `=ended, =end, =finished, =stopped, =got? over, done, gone, went away, wrapped up,
+          no more, last|final day, =left, ceased, packed up|bags, goodbye, bye, dried up`,
       },
     ],
   },
@@ -58,19 +59,20 @@ export const FLOW_WORDINGS: Record<Flow, Wording> = {
     names: 'barely|hardly bleeding, only need panty? liner',
     pairs:
       flowThatIs(`light, lighter, lightly, lightest, lightened, slight, scant, minimal, trickle,
-      taper|tail|ease off, slow down?, low, weak`),
+        taper|tail|ease off, slow down?, low, weak`),
   },
   medium: {
-    pairs: flowThatIs(
-      'medium, moderate, moderately, normal, average, regular, =middling, steady, med, is normal',
-    ),
+    pairs: flowThatIs(`medium, moderate, moderately, normal, average, regular, =middling, steady,
+      med, is normal`),
   },
   heavy: {
-    names: `soak|bleed|bled|leak|flood through super|#? pad|tampon|cup|jeans|pants|trousers|underwear,
-      bleed|bled|leak through, ${GO}|${GET} through pads|tampons`,
+    names: `soak|bleed|bled|leak|flood through super|#? pad|tampon|cup,
+      soak|flood through jeans|pants|trousers|underwear, bleed|bled|leak through,
+      ${GO}|${GET} through pads|tampons`,
     feelings: '=flooding, heavy|heavier|heaviest day',
     pairs:
       flowThatIs(`heavy, heavier, heaviest, heavily, gush, flood, pour, a lot, loads, lots, tons,
-      so much, like crazy|mad, waterfall, niagara, crime|murder scene, bloodbath, buckets, profusely`),
+        so much, like crazy|mad, waterfall, niagara, crime|murder scene, bloodbath, buckets,
+        profusely`),
   },
 };

@@ -51,22 +51,23 @@ export const SKIN_WORDINGS = {
 } satisfies SymptomWordings;
 
 const SLEEP = 'sleep, slept, night sleep|rest, kip, shut eye';
-const FALL_ASLEEP = `fall|fell|fallen asleep, ${GET}|${GO} off? to sleep, drift|drop|nod|doze off`;
+const FALL_ASLEEP = `fall|fell|fallen asleep, ${GET}|${GO} off? to sleep,
+  drift|drop|nod|doze off`;
 const WAKE = 'wake|woke|woken';
 const LATE = 'noon|midday|lunchtime|lunch|afternoon|11|12|1|2';
 const SWEAT = 'sweat, sweated, sweaty, drenched, soaked, soaking, dripping, clammy';
 
 export const SLEEP_WORDINGS = {
   slept_well: {
-    names: `well rested, slept straight|right through, out light, ${WAKE} up? feeling? refreshed|rested, =restful night,
-      ${GET} solid|full|good 8|9 hours`,
+    names: `well rested, slept fine, slept straight|right through, out light,
+      ${WAKE} up? feeling? refreshed|rested, =restful night, ${GET} solid|full|good 8|9 hours`,
     feelings: '=rested',
     pairs: [
       {
         topic: SLEEP,
-        detail: `${GOOD}, well, soundly, sound, solid, solidly, deep, deeply, decent, =restful, fine,
-          peaceful, like baby|log|rock|dream|dead|stone|top, =proper,
-          through night, uninterrupted, unbroken, refreshing, better, full 8|9 hours?`,
+        detail: `${GOOD}, well, soundly, sound, solid, solidly, deep, deeply, decent, =restful,
+          peaceful, like baby|log|rock|dream|dead|stone|top, =proper, through night, uninterrupted,
+          unbroken, refreshing, better, full 8|9 hours?`,
       },
     ],
     opposite: 'restless_sleep',
@@ -74,8 +75,8 @@ export const SLEEP_WORDINGS = {
   insomnia: {
     names: `insomnia, sleepless, lay|lie|lying|laid there? awake, lay|lying|laid in bed awake,
       wide awake, awake until|all|half|for|most, still awake, staring|stared at ceiling,
-      counting sheep, 
-      not sleep wink, sleep would not come, up all|half night, ${KEEP} me awake|up`,
+      counting sheep, not sleep wink, sleep would not come, up all|half night,
+      ${KEEP} me awake|up`,
     lackOf: `${SLEEP}, ${FALL_ASLEEP}, able to sleep, switch off`,
     pairs: [
       { topic: FALL_ASLEEP, detail: '=took|=taking me? #|an? hours|ages|forever|until|long|=over' },
@@ -83,13 +84,13 @@ export const SLEEP_WORDINGS = {
   },
   restless_sleep: {
     names: `toss and turn, =tossing, ${KEEP} on? waking me? up?, ${CANNOT} stay asleep,
-      restless|broken|disturbed night, ${WAKE} up? a lot, up and down all night, in and out sleep, trouble staying asleep,
-      ${CANNOT} get|go|fall back to? sleep|asleep`,
+      restless|broken|disturbed night, ${WAKE} up? a lot, up and down all night, in and out sleep,
+      trouble staying asleep, ${CANNOT} get|go|fall back to? sleep|asleep`,
     pairs: [
       {
         topic: SLEEP,
-        detail: `${BAD}, restless, broken, fitful, fitfully, disturbed, interrupted, disrupted, choppy,
-          patchy, light, lightly, on and off, fragmented, unsettled, all over place`,
+        detail: `${BAD}, restless, broken, fitful, fitfully, disturbed, interrupted, disrupted,
+          choppy, patchy, light, lightly, on and off, fragmented, unsettled, all over place`,
       },
       {
         topic: `${WAKE} me? up?, awake, was|been up`,
@@ -100,14 +101,14 @@ export const SLEEP_WORDINGS = {
     ],
   },
   overslept: {
-    names: `overslept, oversleep, =slept|=sleeping in, lie in, slept|straight|right through|past #? alarm,
-      slept day|morning away, not ${GET}|wake up until ${LATE}, not ${GET} out bed until ${LATE},
-      hypersomnia`,
+    names: `overslept, oversleep, =slept|=sleeping in, lie in,
+      slept|straight|right through|past #? alarm, slept day|morning away,
+      not ${GET}|wake up until ${LATE}, not ${GET} out bed until ${LATE}, hypersomnia`,
     pairs: [
       {
         topic: SLEEP,
-        detail: `10|11|12|13|14|15|16 hours, a lot, loads, too much|long, so much|long, all day|morning,
-          until|past ${LATE}, half|most day, =late, forever, for ages, longer`,
+        detail: `10|11|12|13|14|15|16 hours, a lot, loads, too much|long, so much|long,
+          all day|morning, until|past ${LATE}, half|most day, =late, forever, for ages, longer`,
       },
     ],
   },
@@ -117,8 +118,9 @@ export const SLEEP_WORDINGS = {
       {
         topic: 'dream, dreamt, nightmare',
         detail: `${BAD}, vivid, vividly, weird, weirdest, strange, strangest, crazy, craziest, wild,
-          wildest, intense, bizarre, lucid, realistic, real, trippy, mad, maddest, insane, odd, scary,
-          detailed, lifelike, surreal, freaky, cinematic, movie, film, technicolour, bonkers`,
+          wildest, intense, bizarre, lucid, realistic, real, trippy, mad, maddest, insane, odd,
+          scary, detailed, lifelike, surreal, freaky, cinematic, movie, film, technicolour,
+          bonkers`,
       },
     ],
   },

@@ -24,11 +24,10 @@ export const DAY_PHRASES = {
   dayBefore: 'the day|night before, the previous day',
   dayAfter: 'the? next|following day|morning, the day after',
   ago: `${ROUGHLY} #|a|couple|few of? day|days|night|nights|week|weeks ago|back today?`,
-
   weekday: `last|past|this? ${WEEKDAY} ${PART_OF_DAY}?, on|last? sat|sun ${PART_OF_DAY}?,
-    this past ${WEEKDAY}, ${WEEKDAY} just? gone`,
-  date: `${WEEKDAY}? ${MONTH} #|#th #year?, on|${WEEKDAY}? #|#th ${MONTH} #year?, #date, on|for #/10,
-    ${WEEKDAY} last week, last week on? ${WEEKDAY}`,
+   this past ${WEEKDAY}, ${WEEKDAY} just? gone`,
+  date: `${WEEKDAY}? ${MONTH} #|#th #year?, on|${WEEKDAY}? #|#th ${MONTH} #year?, #date,
+    #|#th to #|#th ${MONTH}, on|for #/10, ${WEEKDAY} last week, last week on? ${WEEKDAY}`,
   dayOfMonth: `the|on #th, ${WEEKDAY} #th`,
   weekend: 'the|last|all|this weekend, at|over weekend',
   lastDays: `last|past #|few|couple days|nights|mornings, for #|few|couple days|nights,
@@ -39,8 +38,9 @@ export const DAY_PHRASES = {
     in #|a|few|couple day|days|week|weeks|month|months, in an hours, upcoming`,
   /** Past, but no day that could be logged. */
   longAgo: `last week|month|year|cycle|time|summer|winter|spring|autumn|fall|christmas,
-    weeks|month|months|year|years|ages|while ago|back, in ${MONTH}|#year, as teen|teenager|kid|child,
-    when i was #|younger|little|pregnant, in the past, the other day|week, growing up`,
+    weeks|month|months|year|years|ages|while ago|back, in ${MONTH}|#year,
+    as teen|teenager|kid|child, when i was #|younger|little|pregnant, in the past,
+    the other day|week, growing up, the day|night before|after period`,
 };
 
 export const DURATION_PHRASES = {

@@ -16,6 +16,13 @@ import type { ContraceptionMethod, ExerciseType, Flow, SymptomId } from '@tidewr
  */
 export type Phrases = string;
 
+const items = (list: string) => list.split(',').map(item => item.trim());
+
+/** A long choice of words for one slot of a phrase. */
+export const anyOf = (words: string): string => items(words).join('|');
+
+export const wordSet = (words: string): Set<string> => new Set(items(words));
+
 /** Two things that only mean something together, in either order: "head" and "pounding". */
 export interface Pair {
   topic: Phrases;

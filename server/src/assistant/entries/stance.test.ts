@@ -1,0 +1,70 @@
+import { readEntries } from '.';
+
+const TODAY = '2027-03-10';
+const read = (message: string) => readEntries(message, TODAY);
+
+it.each([
+  'what helps with cramps?',
+  'is bloating normal',
+  'cramps?',
+  'yoga for back pain',
+  'show me the days I was bloated',
+])('proposes nothing for a question: %s', message => {
+  expect(read(message)).toEqual([]);
+});
+
+it.each(["I'm going to run for 20 minutes", 'my period should start soon', 'need to take my pill'])(
+  'proposes nothing for a plan: %s',
+  message => {
+    expect(read(message)).toEqual([]);
+  },
+);
+
+it.each(['if I get cramps, I feel sick', 'I wish I had more energy'])(
+  'proposes nothing for a hypothetical: %s',
+  message => {
+    expect(read(message)).toEqual([]);
+  },
+);
+
+it.each(['I usually get cramps', 'I take the pill at 8', 'exercise reduces cramps'])(
+  'proposes nothing for what is so in general: %s',
+  message => {
+    expect(read(message)).toEqual([]);
+  },
+);
+
+it.each([
+  'my sister has a migraine',
+  'Maya threw up',
+  'my son is ill, fever and chills',
+  'the movie was so sad',
+])('proposes nothing about another subject: %s', message => {
+  expect(read(message)).toEqual([]);
+});
+
+it.each(["delete yesterday's headache", 'remind me to take my pill'])(
+  'proposes nothing for another kind of request: %s',
+  message => {
+    expect(read(message)).toEqual([]);
+  },
+);
+
+it.each([
+  "I'm tired, what can I do?",
+  'so tired is that normal',
+  "my sister has a migraine and I'm tired",
+  'my sister is visiting, so tired',
+  'going to bed, tired',
+  "I usually get cramps but today I'm tired",
+])('keeps a report beside a clause that is none: %s', message => {
+  expect(read(message)).toEqual([{ date: TODAY, symptomIds: ['tired'] }]);
+});
+
+it('takes a polite request for a report', () => {
+  expect(read('could you please add nausea?')).toEqual([{ date: TODAY, symptomIds: ['nausea'] }]);
+});
+
+it('keeps what another person does to the user', () => {
+  expect(read('my boss made me cry')).toEqual([{ date: TODAY, symptomIds: ['tearful'] }]);
+});
