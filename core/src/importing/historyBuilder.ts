@@ -1,5 +1,5 @@
 import { VALID_CYCLE_DAYS } from '../cycle/cycles';
-import { joinBleedingDays } from '../cycle/periodEdits';
+import { joinBleedingDays, keepOpen } from '../cycle/periodEdits';
 import { lastHeldDay } from '../cycle/periods';
 import { compareDays, daysBetween, type Day } from '../days';
 import { LIMITS } from '../limits';
@@ -28,12 +28,6 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 
 const heavierFlow = (flows: (Flow | null | undefined)[]) =>
   FLOWS.filter(flow => flows.includes(flow)).at(-1) ?? null;
-
-/** Past its tenth day, an open period needs the "still bleeding" mark to stay open. */
-function stillGoing(period: FoundPeriod, today: Day): FoundPeriod {
-  const open = { ...period, endDate: null };
-  return today <= lastHeldDay(open) ? open : { ...open, stillBleedingOn: today };
-}
 
 /** Gathers what a format's reader finds, under the rules that all formats share. */
 export class HistoryBuilder {
@@ -74,7 +68,7 @@ export class HistoryBuilder {
     if (startDate > this.today) {
       this.skipped.add('future', where, startDate);
     } else if (endDate && endDate > this.today) {
-      this.periods.push({ period: stillGoing(period, this.today), where });
+      this.periods.push({ period: keepOpen(period, this.today), where });
     } else {
       this.periods.push({ period, where });
     }
@@ -155,7 +149,7 @@ export class HistoryBuilder {
     for (const dates of joinBleedingDays(this.periodDays)) {
       const period: FoundPeriod = { ...dates, source: 'manual' };
       const isGoing = dates.endDate === this.today;
-      this.addPeriod(isGoing ? stillGoing(period, this.today) : period, { day: dates.startDate });
+      this.addPeriod(isGoing ? keepOpen(period, this.today) : period, { day: dates.startDate });
     }
     const periods = this.periodsWithoutOverlaps();
     return {

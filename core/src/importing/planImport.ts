@@ -15,9 +15,9 @@ export interface ExistingRecords {
 }
 
 export interface ImportPlan {
-  /** To add. */
+  /** To add. Only those from Health keep an id. */
   periods: FoundPeriod[];
-  /** Health periods to remove, because one of `periods` covers some of their days. */
+  /** Health periods that give way, because one of `periods` covers some of their days. */
   replacedPeriods: Period[];
   /** To save as they are. A day that had a log keeps its id, and holds the old and new entries. */
   logs: FoundLog[];
@@ -31,6 +31,13 @@ const SINGLE_VALUES = ['flow', 'contraception', 'stress'] as const;
 const LIMITED_FIELDS = ['exercise', 'meals', 'note'] as const;
 
 const isFromHealth = (period: FoundPeriod) => period.source === 'health';
+
+/** A deleted period stays deleted, so one restored from a backup needs a new id. */
+function withoutId(period: FoundPeriod): FoundPeriod {
+  const copy = { ...period };
+  delete copy.id;
+  return copy;
+}
 
 /** Works out each open period's last day once, not once for every comparison. */
 const heldDays = (periods: readonly PeriodDates[]): PeriodDates[] =>
@@ -76,7 +83,7 @@ function planPeriods(
   const health = comparePeriods(found.filter(isFromHealth), remaining, today, skipped);
 
   return {
-    added: [...own.added, ...health.added],
+    added: [...own.added.map(withoutId), ...health.added],
     replaced,
     alreadyThere: own.alreadyThere + health.alreadyThere,
   };
