@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { SPACE, themedStyles } from '../../theme';
 import { Stack } from './Stack';
 
 /** The main action of a screen or sheet, pinned clear of the home bar. */
 export function Footer({ children }: { children: ReactNode }) {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.md;
+  const homeBar = useSafeAreaInsets().bottom;
+  const paddingBottom = useKeyboardShown() ? SPACE.md : SPACE.md + homeBar;
   return (
     <Stack gap="sm" style={[useStyles().footer, { paddingBottom }]}>
       {children}
