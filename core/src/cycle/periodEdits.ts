@@ -11,7 +11,7 @@ import {
 } from './periods';
 
 /** Bleeding days with at most this many dry days between them belong to one period. */
-const LONGEST_GAP_IN_PERIOD = 2;
+export const LONGEST_GAP_IN_PERIOD = 2;
 
 const isWithinGap = (earlier: Day, later: Day) =>
   daysBetween(earlier, later) <= LONGEST_GAP_IN_PERIOD + 1;

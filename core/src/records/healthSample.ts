@@ -10,6 +10,10 @@ export const healthSampleSchema = z.object({
   end: timestampSchema,
   value: z.number(),
   unit: z.string(),
+  /** Of a workout: what kind it was. */
+  activity: z.string().optional(),
+  /** Of flow: Health marks this as a period's first day. */
+  isCycleStart: z.boolean().optional(),
 });
 export type HealthSample = z.infer<typeof healthSampleSchema>;
 
