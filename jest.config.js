@@ -1,7 +1,12 @@
 // These packages ship ES modules or untranspiled source, which Jest has to transform.
 const transformOnly = packages => [`node_modules/(?!(${packages.join('|')})/)`];
 const NODE_MODULES = ['double-metaphone', 'jose', 'stemmer', 'uuid', 'cookie'];
-const APP_MODULES = ['@?react-native[^/]*', '@react-navigation', 'lucide-react-native'];
+const APP_MODULES = [
+  '@?react-native[^/]*',
+  '@kingstinct',
+  '@react-navigation',
+  'lucide-react-native',
+];
 
 const nodeProject = (displayName, testMatch) => ({
   displayName,

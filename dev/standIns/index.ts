@@ -3,6 +3,7 @@ import type { Services } from '../../src/services';
 import { scriptedDeviceLock } from './deviceLock';
 import { memoryFiles } from './files';
 import { recordingHaptics } from './haptics';
+import { fixedHealth } from './health';
 import { memoryKeychain } from './keychain';
 import { switchableLifecycle } from './lifecycle';
 import { recordingLinks } from './links';
@@ -19,6 +20,7 @@ export const createStandIns = () =>
     deviceLock: scriptedDeviceLock(),
     files: memoryFiles(),
     haptics: recordingHaptics(),
+    health: fixedHealth(),
     keychain: memoryKeychain(),
     lifecycle: switchableLifecycle(),
     links: recordingLinks(),

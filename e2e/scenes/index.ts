@@ -1,6 +1,8 @@
 import { calendarScenes } from './calendar';
 import { chatScenes } from './chat';
 import { gettingInScenes } from './gettingIn';
+import { healthScenes } from './health';
+import { importScenes } from './import';
 import { insightsScenes } from './insights';
 import { logScenes } from './log';
 import type { Scenes } from './scene';
@@ -11,6 +13,8 @@ export const SCENES: Scenes = {
   ...calendarScenes,
   ...chatScenes,
   ...gettingInScenes,
+  ...healthScenes,
+  ...importScenes,
   ...insightsScenes,
   ...logScenes,
   ...settingsScenes,

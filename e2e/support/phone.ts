@@ -52,6 +52,14 @@ export function drivePhone(page: Page) {
       await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + seconds * 1000);
       await page.evaluate(() => window.setSwitch('background', false));
     },
+    /** Taps the control that opens the file picker, and picks this file. */
+    async pickFile(opener: Name, name: string, content: string) {
+      const [picker] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        control(opener).click(),
+      ]);
+      await picker.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+    },
     restart: () => page.reload(),
   };
 }

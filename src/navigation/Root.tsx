@@ -17,6 +17,7 @@ export function Root() {
   const account = useSession(session => session.account);
   // Kept here because the message has to outlive the sign-out that comes with it.
   const [unmetAge, setUnmetAge] = useState<number | null>(null);
+  const [opensOnImport, setOpensOnImport] = useState(false);
 
   const isLoading = status === 'loading';
   useEffect(() => {
@@ -34,12 +35,23 @@ export function Root() {
 
   function flow() {
     if (account) {
-      return <SignedIn key={account.uid} account={account} />;
+      return (
+        <SignedIn
+          key={account.uid}
+          account={account}
+          opensOnImport={opensOnImport}
+          onOpened={() => setOpensOnImport(false)}
+        />
+      );
     }
     if (unmetAge) {
       return <TooYoungScreen minimumAge={unmetAge} onDone={() => setUnmetAge(null)} />;
     }
-    return status === 'needsProfile' ? <SignUpFlow onTooYoung={setUnmetAge} /> : <SignInFlow />;
+    return status === 'needsProfile' ? (
+      <SignUpFlow onTooYoung={setUnmetAge} onWantsImport={setOpensOnImport} />
+    ) : (
+      <SignInFlow />
+    );
   }
 
   return (

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { SheetHost } from '../components/ui';
+import { SyncHealth } from '../health/SyncHealth';
 import { AccountContext } from '../hooks/useAccount';
 import { OverviewProvider } from '../hooks/useOverview';
 import { ScheduleReminders } from '../reminders/ScheduleReminders';
@@ -16,14 +17,28 @@ function navigationTheme(scheme: Scheme): Theme {
   };
 }
 
+const IMPORT_OVER_TABS = { routes: [{ name: 'Tabs' }, { name: 'Import' }] };
+
+interface Props {
+  account: Account;
+  /** The user chose in Onboarding to bring their history. */
+  opensOnImport: boolean;
+  onOpened(): void;
+}
+
 /** Has a sheet host of its own, so that its sheets reach the account and close with it. */
-export function SignedIn({ account }: { account: Account }) {
+export function SignedIn({ account, opensOnImport, onOpened }: Props) {
   const theme = navigationTheme(useScheme());
   return (
     <AccountContext value={account}>
+      <SyncHealth />
       <OverviewProvider>
         <ScheduleReminders />
-        <NavigationContainer theme={theme}>
+        <NavigationContainer
+          theme={theme}
+          initialState={opensOnImport ? IMPORT_OVER_TABS : undefined}
+          onReady={onOpened}
+        >
           <SheetHost>
             <MainNavigator />
           </SheetHost>

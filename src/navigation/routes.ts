@@ -10,6 +10,8 @@ export type TabRoutes = {
 
 export type MainRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Health: undefined;
+  Import: undefined;
   Settings: undefined;
   Summary: undefined;
   Reminders: undefined;

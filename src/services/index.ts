@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { DeviceLock } from './deviceLock';
 import type { Files } from './files';
 import type { Haptics } from './haptics';
+import type { HealthSource } from './health';
 import type { Keychain } from './keychain';
 import type { Lifecycle } from './lifecycle';
 import type { Links } from './links';
@@ -35,4 +36,6 @@ export interface Services {
   splash: Splash;
   /** Null on Android. */
   appleSignIn: AppleSignIn | null;
+  /** Null on Android. */
+  health: HealthSource | null;
 }

@@ -1,8 +1,10 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createClock } from '../../../src/services/clock';
 import { firstWeekdayIn } from '../../../src/services/phone/firstWeekday';
+import { sampleHealth } from '../../logins/sampleHealth';
 import { createStandIns } from '../../standIns';
 import { scriptedAppleSignIn } from '../../standIns/appleSignIn';
+import { fixedHealth } from '../../standIns/health';
 import { recordingLinks } from '../../standIns/links';
 import { browserFiles } from './browserFiles';
 import { browserKeychain } from './browserKeychain';
@@ -19,6 +21,7 @@ function browserLocale() {
 /** The in-memory phone, with the browser doing what it can for real. */
 export function createBrowserPhone({ now, link }: LaunchOptions) {
   const clockShift = now ? new Date(now).getTime() - Date.now() : 0;
+  const clock = createClock(() => new Date(Date.now() + clockShift));
   const faults = { offline: false, slow: false, failing: false, tokenExpired: false };
   return {
     ...createStandIns(),
@@ -26,8 +29,9 @@ export function createBrowserPhone({ now, link }: LaunchOptions) {
     // Only Apple can sign a token, so the server refuses this one.
     appleSignIn: scriptedAppleSignIn({ identityToken: '-', nonce: '-', authorizationCode: '-' }),
     backend: faultyBackend(faults),
-    clock: createClock(() => new Date(Date.now() + clockShift)),
+    clock,
     files: browserFiles,
+    health: fixedHealth(sampleHealth(clock.today())),
     keychain: browserKeychain,
     links: recordingLinks(link),
     locale: browserLocale(),

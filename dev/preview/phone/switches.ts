@@ -24,6 +24,10 @@ export const SWITCHES = {
     label: 'App in the background',
     apply: (phone, isOn) => phone.lifecycle.setActivity(isOn ? 'background' : 'active'),
   },
+  healthDenied: {
+    label: 'Apple Health denied',
+    apply: (phone, isOn) => (phone.health.allowed = !isOn),
+  },
   microphoneDenied: {
     label: 'Microphone denied',
     apply: (phone, isOn) => (phone.recorder.allowed = !isOn),

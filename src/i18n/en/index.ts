@@ -6,6 +6,8 @@ import { common } from './common';
 import { estimate } from './estimate';
 import { insights } from './insights';
 import { lock } from './lock';
+import { health } from './health';
+import { importing } from './importing';
 import { log } from './log';
 import { onboarding } from './onboarding';
 import { periods } from './periods';
@@ -24,6 +26,8 @@ export const en = {
   estimate,
   insights,
   lock,
+  health,
+  importing,
   log,
   onboarding,
   periods,

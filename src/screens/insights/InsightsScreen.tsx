@@ -5,6 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { IconButton, LinkRow, ListCard, Notice, Screen } from '../../components/ui';
 import { useOverview } from '../../hooks/useOverview';
+import { HealthAverages } from '../health/HealthAverages';
 import { BeforePeriod } from './components/BeforePeriod';
 import { CareNote } from './components/CareNote';
 import { ComingUp } from './components/ComingUp';
@@ -53,6 +54,7 @@ function WithPatterns({ counts }: { counts: SymptomCounts }) {
       {hasSymptoms ? <Heatmap counts={counts} /> : <NoSymptoms />}
       {hasSymptoms && <BeforePeriod counts={counts} />}
       {!pauseReason && <PhaseTips counts={counts} />}
+      <HealthAverages />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorText, Sheet, Text } from '../../components/ui';
 import { useToday } from '../../hooks/useStores';
+import { HealthWorkouts } from '../health/HealthWorkouts';
 import { ContraceptionSection } from './components/ContraceptionSection';
 import { ExerciseSection } from './components/ExerciseSection';
 import { FlowSection } from './components/FlowSection';
@@ -63,6 +64,7 @@ function DayEntries({ form }: { form: LogForm }) {
         />
         <ContraceptionSection contraception={entries.contraception} onChange={change} />
         <ExerciseSection exercise={entries.exercise} onChange={change} />
+        <HealthWorkouts day={form.date} />
         <MealsSection meals={entries.meals} onChange={change} />
         <StressAndTravelSection stress={entries.stress} travel={entries.travel} onChange={change} />
       </>

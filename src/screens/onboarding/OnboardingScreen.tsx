@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DayPicker } from '../../components/calendar/DayPicker';
 import { EstimateReminder } from '../../components/EstimateReminder';
-import { Button, Card, ErrorText, Screen, Stepper } from '../../components/ui';
+import { Button, Card, ErrorText, ListCard, Screen, Stepper } from '../../components/ui';
 import { useBackButton } from '../../hooks/useBackButton';
 import { describeSignInError } from '../auth/signInError';
+import { ImportRow } from '../import/ImportRow';
 import type { AgeAndRegion } from './AgeRegionScreen';
 import { CyclePreview } from './components/CyclePreview';
 import { Question } from './components/Question';
@@ -15,7 +16,13 @@ import { useFinishSignUp, type SignUpAnswers } from './useFinishSignUp';
 const STEPS = ['lastStart', 'defaultCycleLength', 'defaultPeriodLength'] as const;
 const RANGES = { defaultCycleLength: CYCLE_LENGTH, defaultPeriodLength: PERIOD_LENGTH };
 
-export function OnboardingScreen({ person, onBack }: { person: AgeAndRegion; onBack(): void }) {
+interface Props {
+  person: AgeAndRegion;
+  onWantsImport(wantsImport: boolean): void;
+  onBack(): void;
+}
+
+export function OnboardingScreen({ person, onWantsImport, onBack }: Props) {
   const { t } = useTranslation();
   const signUp = useFinishSignUp();
   const [stepIndex, setStepIndex] = useState(0);
@@ -28,7 +35,10 @@ export function OnboardingScreen({ person, onBack }: { person: AgeAndRegion; onB
 
   const step = STEPS[stepIndex] ?? 'lastStart';
   const isLast = stepIndex === STEPS.length - 1;
-  const finish = () => signUp.mutate(answers);
+  const finish = ({ wantsImport = false } = {}) => {
+    onWantsImport(wantsImport);
+    signUp.mutate(answers);
+  };
   const goBack = () => (stepIndex === 0 ? onBack() : setStepIndex(stepIndex - 1));
   useBackButton(goBack);
 
@@ -47,6 +57,7 @@ export function OnboardingScreen({ person, onBack }: { person: AgeAndRegion; onB
       }
       footer={
         <>
+          <EstimateReminder />
           {signUp.error && <ErrorText>{describeSignInError(signUp.error, t)}</ErrorText>}
           <Button
             label={t(isLast ? 'onboarding.finish' : 'common.continue')}
@@ -81,7 +92,9 @@ export function OnboardingScreen({ person, onBack }: { person: AgeAndRegion; onB
           />
         </Card>
       )}
-      <EstimateReminder />
+      <ListCard>
+        <ImportRow disabled={signUp.isPending} onPress={() => finish({ wantsImport: true })} />
+      </ListCard>
     </Screen>
   );
 }

@@ -4,8 +4,13 @@ import { useSession, useToday } from '../../hooks/useStores';
 import { AgeRegionScreen, type AgeAndRegion } from './AgeRegionScreen';
 import { OnboardingScreen } from './OnboardingScreen';
 
+interface Props {
+  onTooYoung(minimumAge: number): void;
+  onWantsImport(wantsImport: boolean): void;
+}
+
 /** The answers stay on the phone until the last step, so a blocked user's are never sent. */
-export function SignUpFlow({ onTooYoung }: { onTooYoung(minimumAge: number): void }) {
+export function SignUpFlow({ onTooYoung, onWantsImport }: Props) {
   const thisYear = yearOf(useToday());
   const abandonSignUp = useSession(session => session.abandonSignUp);
   const [person, setPerson] = useState<AgeAndRegion>();
@@ -22,7 +27,11 @@ export function SignUpFlow({ onTooYoung }: { onTooYoung(minimumAge: number): voi
   }
 
   return person && hasPassed ? (
-    <OnboardingScreen person={person} onBack={() => setPassed(false)} />
+    <OnboardingScreen
+      person={person}
+      onWantsImport={onWantsImport}
+      onBack={() => setPassed(false)}
+    />
   ) : (
     <AgeRegionScreen initial={person} onSubmit={checkAge} onBack={abandonSignUp} />
   );

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import { useSheet, useToast } from '../../components/ui';
+import { keepHealthOffDays } from '../../health/periods';
 import { useAccount } from '../../hooks/useAccount';
 import { useOverview } from '../../hooks/useOverview';
 import { ownedByUser } from './ownPeriod';
@@ -52,9 +53,13 @@ export function usePeriodForm(period: Period, firstPick: PeriodEdge) {
   }
 
   function remove() {
-    // A deleted id stays deleted on the server, so Undo needs a new one.
-    const restore = () => account.savePeriod({ ...period, id: uuid() });
     account.deletePeriod(period.id);
+    const allowAgain = keepHealthOffDays(account, period);
+    const restore = () => {
+      allowAgain();
+      // A deleted id stays deleted on the server, so Undo needs a new one.
+      account.savePeriod({ ...period, id: uuid() });
+    };
     close();
     toast({
       message: t('periods.deleted'),

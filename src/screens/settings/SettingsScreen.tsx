@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ListCard, Screen, Section, Stack } from '../../components/ui';
 import { useSync } from '../../hooks/useAccount';
 import { LockRow } from '../lock/LockRow';
+import { useServices } from '../../hooks/useServices';
+import { HealthRow } from '../health/HealthRow';
+import { ImportRow } from '../import/ImportRow';
 import { DeletionBanner } from '../sync/DeletionBanner';
 import { AboutSection } from './components/AboutSection';
 import { AccountSection } from './components/AccountSection';
@@ -16,6 +19,7 @@ import { RemindersRow } from './reminders/RemindersRow';
 export function SettingsScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings' });
   const navigation = useNavigation();
+  const { health } = useServices();
   const deletion = useSync(sync => sync.deletion);
   return (
     // Deleting starts at the bottom. The new key returns to the top, where its banner is.
@@ -33,6 +37,8 @@ export function SettingsScreen() {
         <AppearanceSection />
         <Section title={t('sections.data')}>
           <ListCard>
+            {health && <HealthRow />}
+            <ImportRow onPress={() => navigation.navigate('Import')} />
             <ExportRow />
           </ListCard>
         </Section>

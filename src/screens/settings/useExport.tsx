@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { HEALTH_OFF } from '@tidewren/core';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, useOpenSheet, useToast } from '../../components/ui';
+import { allSamples } from '../../health/samples';
+import { healthState } from '../../health/state';
 import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { buildExport } from '../../store';
@@ -18,7 +19,10 @@ export function useExport() {
 
   const share = useMutation({
     mutationFn() {
-      const health = { settings: HEALTH_OFF, samples: [] };
+      const health = {
+        settings: healthState(account).getState().settings,
+        samples: allSamples(account),
+      };
       return files.share({
         name: `tidewren-${clock.today()}${isWhole() ? '' : '-incomplete'}.json`,
         mimeType: 'application/json',

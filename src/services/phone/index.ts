@@ -5,6 +5,7 @@ import { backend } from './backend';
 import { deviceLock } from './deviceLock';
 import { createFiles } from './files';
 import { haptics } from './haptics';
+import { createHealth } from './health';
 import { keychain } from './keychain';
 import { lifecycle } from './lifecycle';
 import { links } from './links';
@@ -16,12 +17,14 @@ import { createSpeaker } from './speaker';
 import { splash } from './splash';
 import { storage } from './storage';
 
+const clock = createClock(() => new Date());
+
 /** Call once, at launch: it also deletes the files that an earlier run left in the cache. */
 export const createPhoneServices = (): Services => ({
   backend,
   storage,
   keychain,
-  clock: createClock(() => new Date()),
+  clock,
   locale: readLocale(),
   network: createNetwork(),
   lifecycle,
@@ -34,4 +37,5 @@ export const createPhoneServices = (): Services => ({
   deviceLock,
   splash,
   appleSignIn: createAppleSignIn(),
+  health: createHealth(clock),
 });

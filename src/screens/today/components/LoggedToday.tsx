@@ -4,6 +4,7 @@ import { Chip, Row, Section, Text, useOpenSheet } from '../../../components/ui';
 import { useRecords } from '../../../hooks/useAccount';
 import { useToday } from '../../../hooks/useStores';
 import { logOn } from '../../../store';
+import { useWorkouts } from '../../health/useWorkouts';
 import { LogSheet } from '../../log/LogSheet';
 
 export function LoggedToday() {
@@ -11,7 +12,8 @@ export function LoggedToday() {
   const openSheet = useOpenSheet();
   const today = useToday();
   const log = useRecords(records => logOn(records, today));
-  const entries = log ? describeEntries(log, t) : [];
+  const workouts = useWorkouts(today);
+  const entries = [log ?? {}, { exercise: workouts }].flatMap(part => describeEntries(part, t));
 
   return (
     <Section title={t('today.logged')}>
