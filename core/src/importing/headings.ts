@@ -14,11 +14,11 @@ export type ColumnRole =
 
 /** Headings without their filler words, so that "Date period started" is "started". */
 const HEADINGS: [ColumnRole, RegExp][] = [
-  ['date', /^(day|time|timestamp|when|log|entry|calendar)$/],
+  ['date', /^(day|time|timestamp|when|log(ged)?|entry|calendar)$/],
   ['start', /^(cycle)?(start(s|ed|edon|day)?|beg[ia]n|beginning|from|first(day)?|day1|onset)$/],
   ['end', /^(end(s|ed|edon|day)?|finish(ed)?|stop(ped)?|to|until|lastday)$/],
   ['length', /^(length|duration|days|(length|duration|number)(in)?days)$/],
-  ['flow', /^(flow(level|intensity)?|intensity|heaviness|on|is)$/],
+  ['flow', /^(flow|(flow)?(level|amount|intensity|heaviness)|on|is)$/],
   ['notes', /^(notes?|comments?|remarks?|memo|diary|journal|description)$/],
   ['symptomList', /^(symptoms?|moods?|feelings?|pain|skin|cravings?|discharge|contraception)$/],
 ];

@@ -7,6 +7,7 @@ import { isWrittenDay } from './writtenDays';
 // A lone column fits any of them. The last wins then, which keeps "May 31, 2024" in one cell.
 const SEPARATORS = [',', ';', '|', '\t'];
 const ROWS_SEARCHED_FOR_HEADER = 50;
+const LENGTH_SEARCHED_FOR_HEADER = 20_000;
 const EXAMPLE_LENGTH = 30;
 
 /** What people and programs write in a cell that has no value. */
@@ -79,7 +80,7 @@ const unpadQuotedCells = (text: string, delimiter: string) =>
   text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
 
 function parseLines(text: string, delimiter: string): string[][] {
-  const unpadded = unpadQuotedCells(text, delimiter);
+  const unpadded = text.includes(' "') ? unpadQuotedCells(text, delimiter) : text;
   const { data, errors } = parseCsv(unpadded, delimiter);
   // An open quotation mark swallows the rows after it.
   const [error] = errors;
@@ -104,7 +105,7 @@ function filledCells(line: string[], columns: Column[]): Cell[] {
 /** The rows under a CSV file's header. */
 export function readTable(fileText: string): Table {
   const text = fileText.replace(/\r\n?/g, '\n');
-  const header = findHeader(text);
+  const header = findHeader(text.slice(0, LENGTH_SEARCHED_FOR_HEADER));
   const [headings = [], ...lines] = parseLines(text, header.delimiter).slice(header.index);
   const columns = headings.map(heading => ({ heading: heading.trim(), role: roleOf(heading) }));
   const firstRow = header.index + 2;
