@@ -29,7 +29,9 @@ export async function seedAccount(server: RunningServer, email: string, seed: Ac
   const http = axios.create({ baseURL: server.url, proxy: false, headers });
   await http.put('/profile', aProfile(seed.profile));
   await http.patch('/profile', aProfile(seed.profile));
-  await http.post('/batch', { periods: seed.periods ?? [], logs: [] });
+  for (const periods of chunk(seed.periods ?? [], LIMITS.recordsPerBatch)) {
+    await http.post('/batch', { periods, logs: [] });
+  }
   for (const logs of chunk(seed.logs ?? [], LIMITS.recordsPerBatch)) {
     await http.post('/batch', { periods: [], logs });
   }
