@@ -40,7 +40,7 @@ const PAUSED: Record<PauseReason, PhaseInsight> = {
   },
 };
 
-export const daysUntilPeriod = ({ cycleLength, cycleDay }: Estimate): number =>
+const daysUntilPeriod = ({ cycleLength, cycleDay }: Estimate): number =>
   cycleLength + 1 - cycleDay;
 
 function inPhase(phase: CyclePhase, estimate: Estimate, facts: CycleFacts): PhaseInsight {

@@ -66,6 +66,14 @@ describe('an entry', () => {
     expect((await ask('my period started', steady)).text).toContain('this cycle **21 days** long');
   });
 
+  test.each([
+    'I stayed up late, so tired',
+    'had to take a test with a headache',
+    'took my iron, still tired',
+  ])('"%s" gets no article for a word that it happens to hold', async message => {
+    expect((await ask(message)).articleId).toBeUndefined();
+  });
+
   test('of something that needs checking gets its article', async () => {
     expect((await ask('My discharge smells odd')).articleId).toBe('unusual-discharge');
   });
@@ -77,6 +85,16 @@ describe('an entry', () => {
       articleId: 'cramps',
       proposedLogs: [{ symptomIds: ['cramps'] }],
     });
+  });
+});
+
+describe('a message that is no entry', () => {
+  test('about a symptom that has gone gets no advice', async () => {
+    expect((await ask('no cramps today', steady)).text).toMatch(/^That's good to hear/);
+  });
+
+  test("about someone else gets none of the user's counts", async () => {
+    expect((await ask('my sister has a headache', steady)).text).not.toContain('You logged');
   });
 });
 

@@ -202,6 +202,8 @@ export const PAIN_ARTICLES: Article[] = [
       'sharp stabbing pain',
       'it hurts during sex',
       'how much pain is too much',
+      'how much pain is normal',
+      'my vagina hurts',
     ],
     symptomIds: ['pelvic_pain', 'severe_pain'],
     phases: [],

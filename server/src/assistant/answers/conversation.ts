@@ -19,6 +19,12 @@ export const CONVERSATION = {
   complaint: saying(
     'Sorry, I do get things wrong. Try asking in other words, or take it to a pharmacist, nurse or doctor.',
   ),
+  feelingBetter: saying(
+    "That's good to hear. To take something out of a log, tap its day in Calendar.",
+  ),
+  hadSex: saying(
+    'To log that, say "protected sex" or "unprotected sex" and the day. If it was unprotected and you do not want to be pregnant, ask a pharmacist about emergency contraception today.',
+  ),
   goodbye: saying('Take care. Talk soon.'),
   assent: saying("Okay. Tell me if there's anything else you'd like to ask or log."),
   abilities: ({ message }, facts) => ({
@@ -44,15 +50,18 @@ export const CONVERSATION = {
 } satisfies Record<string, Answerer>;
 
 /** For a message that is no known kind of question and matches no article. */
-export const noAnswer: Answerer = ({ says, isFollowUp, isAsking }) => {
+export const noAnswer: Answerer = ({ says, isFollowUp, isAsking, field }) => {
   if (isFollowUp && !says('health') && (says('help') || says('regular'))) {
     return { text: "Tell me which symptom or topic you mean, and I'll do my best." };
   }
-  if (says('health')) {
+  if (isAsking && says('health')) {
     return {
-      text: isAsking
-        ? "I don't have a good answer to that, and I'd rather not guess. Try other words, or ask a pharmacist, nurse or doctor."
-        : "I didn't find anything to log in that. Tell me a bit more about how you feel, or ask me a question.",
+      text: "I don't have a good answer to that, and I'd rather not guess. Try other words, or ask a pharmacist, nurse or doctor.",
+    };
+  }
+  if (!isAsking && (says('health') || field)) {
+    return {
+      text: "I didn't find anything to log in that. Tell me what happened and when, or ask me a question.",
     };
   }
   return {

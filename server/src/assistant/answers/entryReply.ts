@@ -13,6 +13,9 @@ const NEEDS_GUIDANCE: SymptomId[] = [
   'discharge_unusual', 'vaginal_itching',
 ];
 
+const LOW_MOOD: SymptomId[] = ['sad', 'tearful', 'anxious'];
+
+/** These call for neither sympathy nor cheer. */
 const NEUTRAL: SymptomId[] = [
   'pain_relief',
   'high_libido',
@@ -33,6 +36,9 @@ export function offerToLog({ length }: ProposedLog[]): string | undefined {
 
 function sympathy(symptoms: SymptomId[], entries: ProposedLog[]): string {
   const felt = symptoms.filter(id => !isEvent(id) && !NEUTRAL.includes(id));
+  if (felt.some(id => LOW_MOOD.includes(id))) {
+    return "I'm sorry you've been feeling this way. Be gentle with yourself.";
+  }
   if (!felt.every(isWelcome) || entries.some(entry => entry.stress)) {
     return "Sorry you've had that to deal with.";
   }

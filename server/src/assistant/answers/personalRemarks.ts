@@ -102,6 +102,9 @@ function aboutSymptom(article: Article, { symptoms, stretch, says }: Question, f
 
 /** What the user's own logs add to an article, if anything. */
 export function personalRemark(article: Article, question: Question, facts: Facts): string {
+  if (question.says('someoneElse')) {
+    return '';
+  }
   const remark = REMARKS[article.id];
   // "It's a pattern for you" would play down a symptom that needs checking.
   const text = remark ? remark(facts) : !article.verbatim && aboutSymptom(article, question, facts);

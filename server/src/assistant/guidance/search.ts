@@ -4,7 +4,7 @@ import { stemmer } from 'stemmer';
 import { EVERYDAY_WORDS, STOP_WORDS } from './stopWords';
 
 /** On a scale where 1 is a question worded just like one of the article's phrasings. */
-const RELEVANCE_FLOOR = 0.6;
+const RELEVANCE_FLOOR = 0.65;
 const FLOOR_FOR_EVERYDAY_WORDS = 0.93;
 /** Given to the article for a symptom that the question names. */
 const SYMPTOM_BONUS = 0.3;

@@ -18,4 +18,5 @@ export const STOP_WORDS = new Set(
 
 /** Words that nearly any question here can hold. They help to rank, but prove no match alone. */
 export const EVERYDAY_WORDS = `period cycle phase body blood bleeding sex day date week month year time morning night
-  before after next last first start end stop long short early change school work two`;
+  before after next last first start end stop long short early change school work two
+  soon symptoms signs amount`;

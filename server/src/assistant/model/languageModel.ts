@@ -6,7 +6,7 @@ export interface ModelMessage {
   content: string;
 }
 
-export interface ModelRequest {
+interface ModelRequest {
   messages: ModelMessage[];
   /** The JSON Schema that the answer should follow. */
   schema: object;

@@ -34,10 +34,10 @@ const hasTopic = ({ kind, article }: Question) => Boolean(kind ?? article);
 
 const asksForGuidance = ({ says }: Question) => GUIDANCE.some(says);
 
+const isVague = ({ message }: Question) => !termsOf(message).some(isTelling);
+
 const leansBack = (question: Question) =>
-  LEANING.some(question.says) ||
-  asksForGuidance(question) ||
-  termsOf(question.message).length === 0;
+  LEANING.some(question.says) || asksForGuidance(question) || isVague(question);
 
 const quotedArticle = (reply: string): Article | undefined =>
   ARTICLES.find(({ summary, tips }) => [summary, ...tips].some(text => reply.includes(text)));
@@ -96,7 +96,7 @@ function borrowsQuestion(previous: Question, own: Question): boolean {
   const isAboutLogs = previous.kind === 'pattern' || previous.kind === 'lastLogged';
   return own.symptoms.length > 0
     ? isAboutLogs && !asksForGuidance(own)
-    : Boolean(previous.article) && (own.says('care') || !termsOf(own.message).some(isTelling));
+    : Boolean(previous.article) && (own.says('care') || isVague(own));
 }
 
 /** A message with no topic of its own, after a question about the user's dates or logs. */

@@ -3,7 +3,7 @@ import type { Article, Day, SymptomId } from '@tidewren/core';
 import { mentionedSymptoms } from '../entries';
 import { searchArticles } from '../guidance/search';
 import { namedDays, type DayRange } from './namedDays';
-import { ARTICLE_RULES, firstRule, HARMLESS_KINDS, KIND_RULES } from './rules';
+import { ARTICLE_RULES, firstRule, HARMLESS_KINDS, KIND_RULES, ONLY_WHEN_ASKED } from './rules';
 import { LOOSE_KIND_RULES, SENSITIVE_SUBJECTS, SMALL_TALK, type Kind } from './rules';
 import { readConcepts, type Says } from './vocabulary';
 
@@ -47,9 +47,10 @@ export interface Question extends Topic {
 }
 
 function findTopic(message: string, says: Says, symptoms: SymptomId[]): Topic {
-  const articleRule = firstRule(ARTICLE_RULES, says);
-  if (articleRule) {
-    return { article: findArticle(articleRule.articleId), isPressing: true, isSensitive: true };
+  const articleId = firstRule(ARTICLE_RULES, says)?.articleId;
+  if (articleId) {
+    const isPressing = !ONLY_WHEN_ASKED.includes(articleId);
+    return { article: findArticle(articleId), isPressing, isSensitive: true };
   }
 
   const kind = firstRule(KIND_RULES, says)?.kind;

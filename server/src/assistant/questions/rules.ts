@@ -22,13 +22,14 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
     when: [['missedPill']],
     unless: ['pillLogged', 'period', 'medicine'],
   },
+  { articleId: 'missed-pills', when: [['hormonalMethod', 'reassurance']] },
   { articleId: 'after-birth', when: [['afterBirth']] },
   { articleId: 'trying-for-a-baby', when: [['tryingForBaby']], unless: ['avoiding', 'safeDay'] },
   {
     articleId: 'safe-days',
     when: [['safeDay'], ['unprotected', 'safe'], ['sex', 'fertility'], ['pregnancy', 'fertility']],
   },
-  { articleId: 'positive-test', when: [['positiveTest']] },
+  { articleId: 'positive-test', when: [['positiveTest']], unless: ['condition', 'otherTest'] },
   {
     articleId: 'negative-test-no-period',
     when: [
@@ -36,7 +37,11 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
       ['negativeTest', 'late'],
     ],
   },
-  { articleId: 'pregnancy-tests', when: [['pregnancyTest']], unless: ['condition', 'iron'] },
+  {
+    articleId: 'pregnancy-tests',
+    when: [['pregnancyTest']],
+    unless: ['condition', 'iron', 'otherTest'],
+  },
   {
     articleId: 'sex-on-a-period',
     when: [
@@ -85,6 +90,15 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
   { articleId: 'teen-cycles', when: [['teen', 'uneven']], unless: ['condition', 'sex'] },
 ];
 
+/** These wait for a question: "took my iron, still tired" is an entry, not a call for advice. */
+export const ONLY_WHEN_ASKED = [
+  'pregnancy-tests',
+  'iron',
+  'supplements',
+  'product-wear-time',
+  'usual-cycle',
+];
+
 /** Questions that are answered from the user's own facts, or about the app. The first wins. */
 export const KIND_RULES = [
   { kind: 'privacy', when: [['privacy']] },
@@ -112,6 +126,12 @@ export const KIND_RULES = [
     unless: ['why', 'pregnancy', 'dose', 'reassurance'],
   },
   { kind: 'abilities', when: [['abilities']] },
+  { kind: 'feelingBetter', when: [['feelingBetter']], unless: ['asking', 'bleed', 'spotting'] },
+  {
+    kind: 'hadSex',
+    when: [['hadSex']],
+    unless: ['asking', 'health', 'pregnancy', 'contraception', 'unprotected'],
+  },
 ] as const satisfies (Rule & { kind: string })[];
 
 /** Wide readings, tried when neither a rule above nor an article fits. */
@@ -141,6 +161,7 @@ export const HARMLESS_KINDS: Kind[] = [
   'loggingHelp',
   'pillLogged',
   'lastLogged',
+  'hadSex',
 ];
 
 /**
