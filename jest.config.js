@@ -1,6 +1,6 @@
 // These packages ship ES modules or untranspiled source, which Jest has to transform.
 const transformOnly = packages => [`node_modules/(?!(${packages.join('|')})/)`];
-const NODE_MODULES = ['double-metaphone', 'jose', 'stemmer', 'uuid', 'cookie'];
+const NODE_MODULES = ['jose', 'stemmer', 'uuid', 'cookie'];
 const APP_MODULES = [
   '@?react-native[^/]*',
   '@kingstinct',

@@ -19,6 +19,7 @@ it.each([
   ['a number in digits', '#9-99 pills', '12 pills'],
   ['a number as a word', '#9-99 pills', 'twelve pills'],
   ['a phrase without its optional term', 'hurt my? leg', 'hurt leg'],
+  ['a phrase without its optional first term', 'my? leg hurt', 'leg hurts'],
   ['a phrase with fillers in it', 'leg sore', 'leg is really sore'],
   ['a phrase across a short gap', 'leg .. sore', 'leg has been getting sore'],
   ['a phrase across a long gap', 'leg ... sore', 'leg looks fine. But it is sore'],

@@ -3,22 +3,17 @@ const WRITTEN_AS: Record<string, string> = {
   'i am': 'im iam',
   'i am going to': 'imma ima',
   'i have': 'ive iv',
-  'i will': "i'll",
   'i would': 'id',
   'i do not know': 'idk dunno',
   'i do not care': 'idc',
   'i do not want': 'idw',
   'he is': 'hes',
-  'he will': "he'll",
   'he would': 'hed',
   'she is': 'shes',
-  'she will': "she'll",
-  'she would': "she'd",
   'they are': 'theyre',
   'they have': 'theyve',
   'they will': 'theyll',
   'they would': 'theyd',
-  'we are': "we're",
   'we have': 'weve',
   'you are': 'youre',
   'you will': 'youll',
@@ -28,13 +23,26 @@ const WRITTEN_AS: Record<string, string> = {
   'that is': 'thats',
   'there is': 'theres',
   'what is': 'whats wats',
-  'everyone would': "everyone'd",
-  cannot: 'cant cnt cnat cannae canny couldnt',
-  'do not': 'dont dnt dnot doesnt dosent doesent dosnt dinnae disnae',
-  'did not': 'didnt didnae dint',
-  'is not': 'isnt aint arent',
-  'was not': 'wasnt werent',
-  'have not': 'havent hasnt hadnt havnt',
+  'when is': 'whens',
+  'where is': 'wheres',
+  'how is': 'hows',
+  'why is': 'whys',
+  'here is': 'heres',
+  'let us': "let's",
+  'do you': 'dyou dya',
+  cannot: 'cant cnt cnat cannae canny',
+  'could not': 'couldnt cudnt coudnt couldnae',
+  'do not': 'dont dnt dnot dinnae',
+  'does not': 'doesnt dosent doesent dosnt disnae',
+  'did not': 'didnt didn didnae dint',
+  'is not': 'isnt aint',
+  'am not': 'amnt',
+  'are not': 'arent',
+  'was not': 'wasnt',
+  'were not': 'werent',
+  'have not': 'havent havnt',
+  'has not': 'hasnt',
+  'had not': 'hadnt',
   'will not': 'wont willnae winnae',
   'would not': 'wouldnt wudnt wouldnae',
   'should not': 'shouldnt',
@@ -49,13 +57,18 @@ const WRITTEN_AS: Record<string, string> = {
   'about to': 'boutta bouta',
   'kind of': 'kinda sorta',
   'out of': 'outta',
+  'lot of': 'lotta',
   'a lot': 'alot',
   'right now': 'rn atm',
   'birth control': 'bcp ocp',
   'sexually assaulted': "sa'd saed",
   about: 'abt bout',
-  and: '& + n nd',
+  ache: 'ake',
+  afternoon: 'arvo',
+  again: 'agn',
+  and: '& + n nd adn',
   anymore: 'anymor nemore',
+  back: 'bak bck',
   because: 'cuz coz cos bc bcs bcuz bcoz',
   before: 'b4',
   boyfriend: 'bf',
@@ -63,30 +76,36 @@ const WRITTEN_AS: Record<string, string> = {
   dead: 'ded',
   down: 'dwn',
   every: 'evry evey',
+  forty: 'fourty',
   friend: 'bff bestie frend',
   girlfriend: 'gf',
+  got: 'gto',
   have: 'hav hv',
   hour: 'hr',
   hourly: 'hrly q1h q1hr',
   hours: 'hrs',
+  how: 'hw',
   hurt: 'hert',
   is: 'dey iz',
   just: 'jus jst',
   kill: 'kil kll k*ll',
   life: 'lyf lfe lif',
   like: 'lyk',
+  little: 'lil',
   might: 'mite',
   minutes: 'min mins',
   mum: 'mom mam mommy mummy moms mums',
   myself: 'meself mysel masel maself myslf mysef',
   night: 'nite',
+  no: 'nae',
+  not: 'nto',
   okay: 'ok',
   overdosed: "od'd oded",
   people: 'ppl',
   please: 'pls plz',
   positive: 'pos',
   pregnant: 'preg preggo preggers prego',
-  really: 'rly rlly realy',
+  really: 'rly rlly realy rele',
   right: 'rite ryt',
   should: 'shud',
   something: 'smth sth smthn sumthin',
@@ -98,31 +117,49 @@ const WRITTEN_AS: Record<string, string> = {
   though: 'tho',
   through: 'thru thro',
   to: 'tae',
-  tomorrow: 'tmrw tmr',
-  tonight: 'tonite tn',
+  today: 'tdy tday 2day',
+  tomorrow: 'tmrw tmr tmw tomoz tomo 2moro',
+  tonight: 'tonite tn 2nite 2night',
   took: 'tuk tok',
   until: 'til till',
-  very: 'v',
+  very: 'v vv',
   want: 'wnt',
   was: 'wuz woz',
   weeks: 'wk wks',
-  what: 'wat wot',
-  with: 'w wiv wit',
+  what: 'wat wot wut',
+  when: 'wen',
+  with: 'w w/ wiv wit',
   without: 'w/o',
   would: 'wud wld',
   years: 'yr yrs',
+  yesterday: 'yday yest ystrdy ytd yesty yda',
   you: 'u',
   your: 'ur',
 };
 
-const PLAIN_WORDS = new Map(
-  Object.entries(WRITTEN_AS).flatMap(([plain, spellings]) =>
-    spellings.split(' ').map(spelling => [spelling, plain] as const),
-  ),
-);
+/** Turns a table of plain words and their spellings into a look-up by spelling. */
+export const bySpelling = (table: Record<string, string>): Map<string, string> =>
+  new Map(
+    Object.entries(table).flatMap(([plain, spellings]) =>
+      spellings.split(' ').map(spelling => [spelling, plain] as const),
+    ),
+  );
 
-/** The plain words for one lower-case word: "dont" and "don't" both give "do", "not". */
-export function respell(word: string): string[] {
+export const RESPELLINGS: ReadonlyMap<string, string> = bySpelling(WRITTEN_AS);
+
+const ENDINGS = bySpelling({ will: 'll', would: 'd', have: 've', are: 're' });
+
+/** The plain words for one lower-case word: "dont" and "don't" both give "do not". */
+export function respell(word: string): string {
   const bare = word.replaceAll("'", '');
-  return (PLAIN_WORDS.get(word) ?? PLAIN_WORDS.get(bare) ?? bare).split(' ');
+  const listed = RESPELLINGS.get(word) ?? RESPELLINGS.get(bare);
+  const [base = '', ending] = word.split("'");
+  if (listed || !ending) {
+    return listed ?? word;
+  }
+  // It may be "is", "has" or a possessive, and no reader depends on which.
+  if (ending === 's') {
+    return respell(base);
+  }
+  return ENDINGS.has(ending) ? `${respell(base)} ${ENDINGS.get(ending)}` : bare;
 }

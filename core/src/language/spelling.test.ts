@@ -17,3 +17,19 @@ it.each([
 it('takes a short word with one other letter for another word', () => {
   expect(correctionsOf('fewer')).toEqual([]);
 });
+
+describe('with a dictionary', () => {
+  const boldCorrectionsOf = createSpeller(new Set(['back', 'fever', 'pain']), new Set(['fewer']));
+
+  it('corrects a wrong letter in a short word', () => {
+    expect(boldCorrectionsOf('fevar')).toEqual(['fever']);
+  });
+
+  it('parts two words that ran together', () => {
+    expect(boldCorrectionsOf('backpain')).toEqual(['back pain']);
+  });
+
+  it('leaves a real word alone', () => {
+    expect(boldCorrectionsOf('fewer')).toEqual([]);
+  });
+});

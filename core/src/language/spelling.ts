@@ -1,24 +1,44 @@
 import levenshtein from 'damerau-levenshtein';
 
-const SHORTEST_CORRECTED = 4;
-/** In a shorter word, one wrong letter usually makes another real word: "fewer", "fever". */
-const SHORTEST_WITH_WRONG_LETTER = 6;
-const SHORTEST_WITH_TWO_SLIPS = 9;
+const SHORTEST_TYPO = 4;
+const LONGEST_TYPO = 18;
+
+/** How many letters a word needs before it may hold each kind of slip. */
+interface Tolerance {
+  wrongLetter: number;
+  twoSlips: number;
+}
+
+/** With no dictionary, an unknown word may well be a real one: "fewer" is no typo of "fever". */
+const CAUTIOUS: Tolerance = { wrongLetter: 6, twoSlips: 9 };
+const BOLD: Tolerance = { wrongLetter: 4, twoSlips: 6 };
 
 const sortedLetters = (word: string) => [...word].sort().join('');
+const distinctLetters = (word: string) => [...new Set(word)].sort().join('');
+/** Roughly how a word sounds: "nausious" and "nauseous" are both "ns". */
+const consonants = (word: string) => word.replace(/[aeiouyh]/g, '').replace(/(.)\1+/g, '$1');
 
-function isSlipFor(typed: string, word: string): boolean {
-  const slips = typed.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2;
+function isSlipFor(typed: string, word: string, tolerance: Tolerance): boolean {
+  const mostSlips = typed.length < tolerance.twoSlips ? 1 : 2;
   const isWorthMeasuring =
-    Math.abs(typed.length - word.length) <= slips &&
+    Math.abs(typed.length - word.length) <= mostSlips &&
     (typed[1] === word[1] || typed[typed.length - 1] === word[word.length - 1]);
-  if (!isWorthMeasuring || levenshtein(typed, word).steps > slips) {
+  const slips = isWorthMeasuring ? levenshtein(typed, word).steps : Infinity;
+  if (slips > mostSlips) {
     return false;
+  }
+  if (slips === 2) {
+    return typed.length >= CAUTIOUS.twoSlips || consonants(typed) === consonants(word);
   }
   const hasWrongLetter =
     typed.length === word.length && sortedLetters(typed) !== sortedLetters(word);
-  return !hasWrongLetter || typed.length >= SHORTEST_WITH_WRONG_LETTER;
+  return !hasWrongLetter || typed.length >= tolerance.wrongLetter;
 }
+
+/** Among equally near words, a swapped or undoubled letter is the likeliest slip. */
+const likelihood = (typed: string, word: string) =>
+  levenshtein(typed, word).similarity +
+  (distinctLetters(typed) === distinctLetters(word) ? 0.1 : 0);
 
 const DISGUISED_LETTERS: Record<string, string> = { 0: 'o', 1: 'i', 3: 'e', 4: 'a', '@': 'a' };
 
@@ -30,26 +50,52 @@ const unstyledForms = (typed: string) => [
   typed.replace(/[\d@]/g, mark => DISGUISED_LETTERS[mark] ?? mark),
 ];
 
-/** Gives the known words that an unknown one may be a typo of. The first letter must be right. */
-export function createSpeller(known: ReadonlySet<string>): (typed: string) => string[] {
-  const words = [...known];
+/** Guesses that would spoil real words, as "the rapist" does: "soo", "rcamps", "backpain". */
+function boldGuesses(typed: string): string[] {
+  const splits = [...typed]
+    .map((_, at) => [typed.slice(0, at), typed.slice(at)])
+    .filter(parts => parts.every(part => part.length > 2));
+  return [
+    typed.replace(/(.)\1+$/, '$1'),
+    typed.replace(/^(.)(.)(?=..)/, '$2$1'),
+    ...splits.map(parts => parts.join(' ')),
+  ];
+}
+
+/**
+ * Gives what may have been meant by a word that is not `known`, likeliest first. With a
+ * `dictionary` of real words, which are left alone, it dares more, and may give two words as one.
+ */
+export function createSpeller(
+  known: ReadonlySet<string>,
+  dictionary?: ReadonlySet<string>,
+): (typed: string) => string[] {
+  const words = [...known].filter(word => word.length >= SHORTEST_TYPO);
   const byInitial = new Map<string, string[]>();
 
-  function wordsStartingWith(initial: string) {
-    const found =
-      byInitial.get(initial) ??
-      words.filter(word => word[0] === initial && word.length >= SHORTEST_CORRECTED);
-    byInitial.set(initial, found);
-    return found;
+  // People seldom get the first letter wrong, and "Spain" is not "pain".
+  function wordsNear(typed: string): string[] {
+    const initial = typed.charAt(0);
+    const candidates = byInitial.get(initial) ?? words.filter(word => word[0] === initial);
+    byInitial.set(initial, candidates);
+    return candidates
+      .filter(word => isSlipFor(typed, word, dictionary ? BOLD : CAUTIOUS))
+      .sort((a, b) => likelihood(typed, b) - likelihood(typed, a));
+  }
+
+  function mend(typed: string): string[] {
+    const unstyled = unstyledForms(typed).find(form => known.has(form));
+    return unstyled ? [unstyled] : wordsNear(typed);
   }
 
   return typed => {
-    if (typed.length < SHORTEST_CORRECTED) {
+    if (known.has(typed) || dictionary?.has(typed) || typed.length > LONGEST_TYPO) {
       return [];
     }
-    const unstyled = unstyledForms(typed).find(form => known.has(form));
-    return unstyled
-      ? [unstyled]
-      : wordsStartingWith(typed.charAt(0)).filter(word => isSlipFor(typed, word));
+    const guesses = dictionary ? boldGuesses(typed) : [];
+    return [
+      ...(typed.length >= SHORTEST_TYPO ? mend(typed) : []),
+      ...guesses.filter(guess => guess.split(' ').every(word => known.has(word))),
+    ];
   };
 }

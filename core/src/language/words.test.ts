@@ -1,10 +1,13 @@
-import { splitWords, STOP } from './words';
+import { splitWords, STOP, tokenise } from './words';
 
 it.each([
   ["I DON'T", 'i do not'],
   ['i dont', 'i do not'],
   ['I don’t', 'i do not'],
   ['i don t', 'i do not'],
+  ["Maya'll", 'maya will'],
+  ["my friend's", 'my friend'],
+  ['2nite', 'tonight'],
   ['im gonna', 'i am going to'],
 ])('writes "%s" out as "%s"', (text, plain) => {
   expect(splitWords(text).join(' ')).toBe(plain);
@@ -29,4 +32,12 @@ it('marks the end of a sentence once', () => {
 
 it('leaves emoji out', () => {
   expect(splitWords('tired 😴')).toEqual(['tired']);
+});
+
+it('tells where in the message each token stands', () => {
+  expect(tokenise('Ran 5!')).toEqual([
+    { kind: 'word', text: 'ran', start: 0, end: 3 },
+    { kind: 'number', text: '5', start: 4, end: 5 },
+    { kind: 'mark', text: '!', start: 5, end: 6 },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { has, is, isContent, isName, isUnknown, says, type Role, type Term } from './terms';
-import type { Word } from './text/words';
 import { PAST_VERBS, PRESENT_VERBS } from './vocabulary/grammar';
+import type { Word } from './words';
 
 /** Dictation can run on with no joint at all. */
 const LONGEST_CLAUSE = 40;

@@ -1,12 +1,12 @@
-import { NUMBER_WORDS, numberIn } from './text/numbers';
-import { PhraseBook } from './text/phraseBook';
-import { createSpeller } from './text/spelling';
-import { toWords, type Word } from './text/words';
+import { createSpeller, NUMBER_WORDS, RESPELLINGS } from '@tidewren/core';
+import { REAL_WORDS, withOtherForms } from './dictionary';
+import { createPhraseSplitter, wordsIn, type TaggedPhrases } from './phraseBook';
 import { entriesOf, VOCABULARY } from './vocabulary';
 import { GRAMMAR, PAST_VERBS } from './vocabulary/grammar';
-import { HESITATIONS, PADDING, RESPELLINGS } from './vocabulary/shorthand';
+import { DIARY_SHORTHAND, HESITATIONS } from './vocabulary/shorthand';
 import { DAY_PHRASES, DURATION_PHRASES } from './vocabulary/time';
-import type { Meaning, Pair } from './vocabulary/wording';
+import type { Meaning, Pair, Phrases, Wording } from './vocabulary/wording';
+import { toWords, type Word } from './words';
 
 const ROLE_PHRASES = { ...GRAMMAR, ...DAY_PHRASES, ...DURATION_PHRASES };
 
@@ -30,14 +30,10 @@ export interface Term {
   senses: Sense[];
 }
 
-const STOP: Role[] = ['joint', 'stop'];
 const MARKS = new Map<string | undefined, Role[]>([
   [',', ['joint', 'comma']],
-  ['.', STOP],
-  ['!', STOP],
-  [';', STOP],
-  ['\n', STOP],
-  ['?', [...STOP, 'asks']],
+  ['.', ['joint', 'stop']],
+  ['?', ['joint', 'stop', 'asks']],
 ]);
 
 /** A mark, or an adverb such as "randomly". Shorter ones may be names: "Emily". */
@@ -45,37 +41,44 @@ function rolesOfUnlisted([word]: Word[]): Role[] {
   return MARKS.get(word?.text) ?? (/.{4}ly$/.test(word?.text ?? '') ? ['filler'] : []);
 }
 
-function createPhraseBook(): PhraseBook<Role | Sense> {
-  const book = new PhraseBook<Role | Sense>(PADDING);
-  for (const { meaning, wording } of VOCABULARY) {
-    for (const part of ['names', 'feelings', 'lackOf'] as const) {
-      if (wording[part]) {
-        book.add(wording[part], { part, meaning }, 'anyForm');
-      }
-    }
-    for (const pair of wording.pairs ?? []) {
-      book.add(pair.topic, { part: 'topic', meaning, pair }, 'anyForm');
-      book.add(pair.detail, { part: 'detail', meaning, pair }, 'anyForm');
-    }
+function sensePhrases(meaning: Meaning, wording: Wording): TaggedPhrases<Sense>[] {
+  const parts: [Phrases | undefined, Sense][] = [
+    [wording.names, { part: 'names', meaning }],
+    [wording.feelings, { part: 'feelings', meaning }],
+    [wording.lackOf, { part: 'lackOf', meaning }],
+  ];
+  for (const pair of wording.pairs ?? []) {
+    parts.push([pair.topic, { part: 'topic', meaning, pair }]);
+    parts.push([pair.detail, { part: 'detail', meaning, pair }]);
   }
-  entriesOf(ROLE_PHRASES).forEach(([role, phrases]) => book.add(phrases, role, 'asWritten'));
-  book.add(Object.values(DAY_PHRASES).join(), 'day', 'asWritten');
-  book.add(Object.values(DURATION_PHRASES).join(), 'duration', 'asWritten');
-  book.add([GRAMMAR.and, GRAMMAR.but, GRAMMAR.because].join(), 'joint', 'asWritten');
-  return book;
+  return parts.flatMap(([phrases, tag]) => (phrases ? { phrases, tag, forms: 'anyForm' } : []));
 }
 
-const phraseBook = createPhraseBook();
-const spell = createSpeller([
-  ...phraseBook.words,
+const rolePhrases = entriesOf({
+  ...ROLE_PHRASES,
+  day: Object.values(DAY_PHRASES).join(),
+  duration: Object.values(DURATION_PHRASES).join(),
+  joint: [GRAMMAR.and, GRAMMAR.but, GRAMMAR.because].join(),
+}).map(([tag, phrases]): TaggedPhrases<Role> => ({ phrases, tag, forms: 'asWritten' }));
+
+const phraseBook: TaggedPhrases<Role | Sense>[] = [
+  ...VOCABULARY.flatMap(({ meaning, wording }) => sensePhrases(meaning, wording)),
+  ...rolePhrases,
+];
+const splitIntoPhrases = createPhraseSplitter(phraseBook);
+
+const knownWords = new Set([
+  ...withOtherForms(phraseBook.flatMap(({ phrases }) => wordsIn(phrases))),
   ...PAST_VERBS,
   ...NUMBER_WORDS,
   ...HESITATIONS,
   ...RESPELLINGS.keys(),
+  ...DIARY_SHORTHAND.keys(),
 ]);
+const correctionsOf = createSpeller(knownWords, REAL_WORDS);
 
 export const toTerms = (message: string): Term[] =>
-  phraseBook.split(toWords(message, spell)).map(({ words, tags }, index) => ({
+  splitIntoPhrases(toWords(message, correctionsOf)).map(({ words, tags }, index) => ({
     index,
     words,
     text: words.map(word => word.text).join(' '),
@@ -105,7 +108,7 @@ export const isUnknown = (term: Term | undefined): boolean =>
 export const isName = (term: Term): boolean => term.senses.some(({ part }) => part === 'names');
 
 export const numbersOf = (term: Term): number[] =>
-  term.words.map(word => numberIn(word.text)).filter(Number.isFinite);
+  term.words.map(word => Number.parseFloat(word.text)).filter(Number.isFinite);
 
 /** How far one term can bear on another. It also keeps a long message from costing its square. */
 export const REACH = 12;

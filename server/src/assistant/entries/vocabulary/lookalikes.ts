@@ -38,7 +38,7 @@ const NOT_A_SYMPTOM = `=tired|sick of, sick and tired of?, sick day|leave|note, 
   hungry for success|knowledge|adventure, itch to, dream job|house|come, ${BE}|${COME}|${GO} =back,
   ${GET} =back from|home|to|in|into, =back home, =back to work|school|normal,
   =head out|home|off|to|over, =heads up, parking|blind|sweet|soft|hot|good spot,
-  slept in bed|car|tent|hotel|room|spare, a cold`;
+  slept in bed|car|tent|hotel|room|spare, a cold, sleepover`;
 
 /** Wording that holds a word of some entry and means none. Being longer or nearer, it wins. */
 export const LOOKALIKES: Wording = {

@@ -1,5 +1,5 @@
 import { createPhraseFinder } from '@tidewren/core';
-import { REAL_WORDS } from '../../entries/text/spelling';
+import { REAL_WORDS } from '../../entries/dictionary';
 import { OWN_CYCLE } from './ownCycle';
 import { SENSITIVE } from './sensitive';
 import { WORDING } from './wording';
