@@ -10,7 +10,7 @@ import { codeWithoutMail } from './logins/seedAccount';
 import { startMailCatcher } from './mailCatcher';
 import { cannedSpeechEngine } from './standIns/speechEngine';
 
-const MAILS_SHOWN = 5;
+const MAILS_SHOWN = 3;
 
 /** The real server on the dev database, with a mail catcher and two routes for the workbench. */
 export async function startDevServer() {

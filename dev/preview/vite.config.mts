@@ -12,7 +12,7 @@ export default defineConfig(({ mode }) => ({
   envPrefix: ['ASSISTANT_URL', 'SPEECH_URL'],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
-  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  optimizeDeps: { entries: '*.html', rolldownOptions: { moduleTypes, resolve: { extensions } } },
   build: {
     chunkSizeWarningLimit: 5000,
     rolldownOptions: { moduleTypes, input: `${import.meta.dirname}/phone.html` },

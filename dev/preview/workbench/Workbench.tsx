@@ -52,6 +52,7 @@ export function Workbench() {
             </button>
           ))}
         </div>
+        <Inbox onOpenLink={link => phoneWindow()?.phone.links.deliver(link)} />
         <h2>Phone</h2>
         <div className="pairs">
           {SWITCH_NAMES.map(name => (
@@ -62,7 +63,6 @@ export function Workbench() {
         </div>
         <button onClick={() => restart()}>Restart the app</button>
         <Engines />
-        <Inbox onOpenLink={link => phoneWindow()?.phone.links.deliver(link)} />
       </aside>
     </>
   );
