@@ -43,7 +43,7 @@ it('starts afresh when a deleted account signs in again', async () => {
 it('brings a pause, a hidden fertile window and a left-out cycle to a second phone', async () => {
   const first = await stage.signedInPhone({ periods: periodsUpTo('2027-03-10', [28, 28, 40]) });
   await first.tap('Calendar');
-  await first.tap(/40 days/);
+  await first.tap(/40-day cycle/);
   await first.tap('Leave this cycle out of estimates');
   await first.tap('Save');
   await first.tap('Today');

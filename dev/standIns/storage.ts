@@ -7,6 +7,8 @@ const LARGEST_ROW_BYTES = 2 * 1024 * 1024;
 export interface MemoryStorage extends KeyValueStorage {
   /** What is stored, to look at or to damage. */
   rows: Map<string, string>;
+  /** Cuts short each row whose key holds this text, so that it cannot be read. */
+  damage(keyPart: string): void;
   /** A full disk refuses to set rows, but still reads and removes them. */
   setFull(full: boolean): void;
   /** A broken disk refuses every call. */
@@ -29,6 +31,11 @@ export function memoryStorage(): MemoryStorage {
 
   return {
     rows,
+    damage(keyPart) {
+      [...rows]
+        .filter(([key]) => key.includes(keyPart))
+        .forEach(([key, text]) => rows.set(key, text.slice(0, -1)));
+    },
     setFull(full) {
       isFull = full;
     },

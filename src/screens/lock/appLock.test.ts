@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { tap, type } from '../../../dev/testing/gestures';
 import { launchSignedIn, restartApp } from '../../../dev/testing/renderApp';
 
@@ -44,8 +44,7 @@ it('starts locked', async () => {
 
 it('starts locked when its setting cannot be read', async () => {
   const phone = await launchWithLock();
-  const key = [...phone.storage.rows.keys()].find(name => name.endsWith('/lock'));
-  phone.storage.rows.set(key, '{"isO');
+  phone.storage.damage('state/lock');
   await restartApp(phone);
   expect(screen.getByText('Tidewren is locked')).toBeOnTheScreen();
 });
@@ -77,6 +76,20 @@ it('keeps a half-written log', async () => {
   phone.deviceLock.recognisesOwner = true;
   await tap('Unlock');
   expect(await screen.findByDisplayValue('Half a thou')).toBeOnTheScreen();
+});
+
+it("leaves the app on Android's back button, which no sheet behind it takes", async () => {
+  const phone = await launchWithLock();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  await tap('Log');
+  await phone.returnAt(A_MINUTE_LATER);
+  platform.restore();
+
+  const [sheet, lockScreen] = listen.mock.calls.map(([, onBack]) => onBack);
+  expect([sheet(), lockScreen()]).toEqual([false, true]);
+  expect(exitApp).toHaveBeenCalled();
 });
 
 it('lets a user who cannot unlock sign out', async () => {

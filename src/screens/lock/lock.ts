@@ -6,7 +6,7 @@ import type { AppActivity } from '../../services/lifecycle';
 
 const RELOCK_AFTER_MS = 15_000;
 
-export type Refusal = 'notConfirmed' | 'noPasscode';
+type Refusal = 'notConfirmed' | 'noPasscode';
 
 interface LockState {
   isLocked: boolean;

@@ -49,8 +49,7 @@ it("offers the emergency number of the user's region", async () => {
 describe('export', () => {
   async function exportHalfDownloaded() {
     const phone = await launchSignedIn({ logs: [aLog('2027-02-03', { note: 'Lost for now' })] });
-    const key = [...phone.storage.rows.keys()].find(name => name.endsWith('logs/2027-02'));
-    phone.storage.rows.set(key, '[{"da');
+    phone.storage.damage('logs/2027-02');
     await act(async () => phone.network.setOnline(false));
     await restartApp(phone);
     await tap('Settings');

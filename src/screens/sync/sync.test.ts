@@ -44,7 +44,7 @@ describe('a period that overlaps one from another phone', () => {
 
   it('is named by its dates', async () => {
     await startOverlapping();
-    expect(screen.getByText(/not saved.*from 22 Mar/)).toBeOnTheScreen();
+    expect(screen.getByText(/from 22 Mar.*not saved/)).toBeOnTheScreen();
   });
 
   it('leaves Today once the user has seen it', async () => {
@@ -96,8 +96,7 @@ it('lets the user choose between two notes that are too long together', async ()
 
 it('reports entries that could not be read', async () => {
   const phone = await launchSignedIn({ periods: [aPeriod('2027-03-01')] });
-  const key = [...phone.storage.rows.keys()].find(name => name.includes('/periods/'));
-  phone.storage.rows.set(key, '[{"st');
+  phone.storage.damage('records/periods');
   await restartApp(phone);
   expect(screen.getByText("Some entries couldn't be read")).toBeOnTheScreen();
 });

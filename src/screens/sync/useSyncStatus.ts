@@ -30,7 +30,8 @@ export function useSyncStatus() {
   const { t } = useTranslation(undefined, { keyPrefix: 'sync' });
   const status = useSteadyStatus();
   const count = useSync(sync => (status === 'synced' ? 0 : sync.unsentCount));
-  if (useSync(sync => sync.deletion === 'pending')) {
+  const isDeleting = useSync(sync => sync.deletion === 'pending');
+  if (isDeleting) {
     return null;
   }
   return {
