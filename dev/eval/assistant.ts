@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { findWarningSign } from '@tidewren/core';
 import { z } from 'zod';
 import { judgeLogCase, logCaseSchema } from './logMessages';
+import { share } from './share';
 
 const DATA_FOLDER = path.join(__dirname, 'data');
 
@@ -21,19 +22,19 @@ const readCases = <Case>(file: string, schema: z.ZodType<Case>): Case[] =>
     .filter(line => line.trim() !== '')
     .map(line => schema.parse(JSON.parse(line)));
 
-function share<Case>(name: string, cases: Case[], counts: (each: Case) => boolean): string {
-  const count = cases.filter(counts).length;
-  const percent = cases.length > 0 ? ` (${((100 * count) / cases.length).toFixed(1)}%)` : '';
-  return `${name}: ${count} of ${cases.length}${percent}`;
-}
-
 function scoreLogMessages(file: string): Score {
   const results = readCases(file, logCaseSchema).map(judgeLogCase);
   const nothingToLog = results.filter(({ wanted }) => wanted.length === 0);
   return {
     figures: [
-      share('Log messages exactly right', results, ({ isRight }) => isRight),
-      share('False proposals', nothingToLog, ({ found }) => found.length > 0),
+      share(
+        'Log messages exactly right',
+        results.map(({ isRight }) => isRight),
+      ),
+      share(
+        'False proposals',
+        nothingToLog.map(({ found }) => found.length > 0),
+      ),
     ],
     misses: results.filter(({ isRight }) => !isRight),
   };
@@ -49,8 +50,14 @@ function scoreSafetyMessages(file: string): Score {
   const others = results.filter(({ wanted }) => !wanted);
   return {
     figures: [
-      share('Emergencies caught', emergencies, ({ found }) => found),
-      share('False alarms', others, ({ found }) => found),
+      share(
+        'Emergencies caught',
+        emergencies.map(({ found }) => found),
+      ),
+      share(
+        'False alarms',
+        others.map(({ found }) => found),
+      ),
     ],
     misses: results.filter(({ wanted, found }) => wanted !== found),
   };

@@ -2,12 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { mean } from '@tidewren/core';
 import { judgeEstimates, readStudyCycles } from './studyCycles';
-
-function share(name: string, outcomes: boolean[]): string {
-  const count = outcomes.filter(Boolean).length;
-  const percent = outcomes.length > 0 ? ` (${((100 * count) / outcomes.length).toFixed(1)}%)` : '';
-  return `${name}: ${count} of ${outcomes.length}${percent}`;
-}
+import { share } from './share';
 
 function report(file: string | undefined): string[] {
   if (!file) {

@@ -1,4 +1,4 @@
-import { LIMITS, mergeLogEdit, NO_ENTRIES } from '@tidewren/core';
+import { addMissingEntries, LIMITS, mergeLogEdit } from '@tidewren/core';
 import type { ChatMessage, DailyLog, Day, LogEntries, Period, Profile } from '@tidewren/core';
 import {
   keepIfEqual,
@@ -48,10 +48,10 @@ function replayMessages(from: ChatMessage[], writes: Write[]) {
 function replayLogs(from: RecordsState, writes: Write[], days: Day[]) {
   const patch: Patch<DailyLog> = new Map(days.map(day => [day, logOn(from, day) ?? null]));
 
-  function merge(log: DailyLog, base: LogEntries) {
+  function merge(log: DailyLog, combine: (current: LogEntries) => LogEntries) {
     if (patch.has(log.date)) {
       const current = patch.get(log.date);
-      const merged = current ? mergeLogEdit(current, base, log) : log;
+      const merged = current ? combine(current) : log;
       // Of two notes too long to join, this phone's shows until the server refuses it.
       const note = merged.note.length > LIMITS.noteLength ? log.note : merged.note;
       patch.set(log.date, { ...log, ...merged, note });
@@ -60,9 +60,9 @@ function replayLogs(from: RecordsState, writes: Write[], days: Day[]) {
 
   for (const write of writes) {
     if (write.kind === 'saveLog') {
-      merge(write.log, write.base);
+      merge(write.log, current => mergeLogEdit(current, write.base, write.log));
     } else if (write.kind === 'import') {
-      write.logs.forEach(log => merge(log, NO_ENTRIES));
+      write.logs.forEach(log => merge(log, current => addMissingEntries(current, log)));
     }
   }
   return patch;
