@@ -28,7 +28,7 @@ it('shares a summary that prints on one page', async () => {
 
   await phone.page.goto('about:blank');
   await phone.page.setContent(await readFile(await file.path(), 'utf8'));
-  expect(await phone.shows('Shortest complete cycle: 26 days. Longest: 30 days.')).toBe(true);
+  expect(await phone.shows('Shortest: 26 days. Longest: 30 days.')).toBe(true);
   expect(countPages(await phone.page.pdf({ format: 'A4' }))).toBe(1);
   expect(countPages(await phone.page.pdf({ format: 'Letter' }))).toBe(1);
 });

@@ -22,7 +22,7 @@ function unevenHistory() {
 
 export const insightsScenes: Scenes = {
   'insights-steady': { user: steady, steps: taps('Insights') },
-  'insights-counts': { user: steady, steps: taps('Insights', /^Bloating: /) },
+  'insights-counts': { user: steady, steps: taps('Insights', /^Bloating, Luteal/) },
   'insights-one-cycle': { user: historyOf(1), steps: taps('Insights') },
   'insights-uneven': { user: unevenHistory(), steps: taps('Insights') },
   'insights-only-outliers': {

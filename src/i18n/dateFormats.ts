@@ -72,6 +72,8 @@ export function createDateFormats(languageTag: string, thisYear: number) {
     range: rangeEndingIn(short),
     /** As `range`, for days near today, so never with the year. */
     nearRange: rangeEndingIn(dayAndMonth),
+    /** 22 Mar, in any year */
+    dayAndMonth,
     /** 22 Mar 2027, in this year too */
     withYear: dayMonthAndYear,
     /** 14 Sep 2026 – 22 Mar 2027. For many months, where each end needs its year. */

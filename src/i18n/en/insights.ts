@@ -31,7 +31,7 @@ export const insights = {
   figures: {
     average: 'Average cycle',
     averagePeriod: 'Average period',
-    spread: 'Varies by',
+    spread: 'Cycle variation',
     unknown: 'Unknown',
   },
   chart: {
@@ -50,13 +50,16 @@ export const insights = {
   heatmap: {
     title: 'Symptoms by phase',
     unit: '% of days',
-    key: `Bold means typical for you: ${TYPICAL_PERCENT}% of days or more. Tap a row for the counts.`,
-    hint: 'Shows the counts',
+    key: `Bold means typical for you: ${TYPICAL_PERCENT}% of days or more. Tap a number for the counts.`,
     spoken: 'Table of your most logged symptoms, by estimated phase.',
     spokenTypical: '{{phase}}: typically {{symptoms}}.',
     spokenNothing: '{{phase}}: nothing typical.',
-    spokenShare: '{{phase}} {{percent}}%',
-    spokenTypicalShare: '{{phase}} {{percent}}%, typical',
+    cell: {
+      share: '{{name}}, {{phase}}: {{percent}}% of days',
+      typical: '{{name}}, {{phase}}: {{percent}}% of days, typical',
+      noDays: '{{name}}, {{phase}}: no days in this phase',
+      hint: 'Shows the counts',
+    },
     empty: {
       title: 'No symptoms in these cycles',
       message:
@@ -70,7 +73,7 @@ export const insights = {
     count_other: '{{days}} of {{count}} days',
     typical: 'Typical',
     basis:
-      'From {{count}} cycles. Phases are estimated, and days with no log count as days without it.',
+      'Days that you logged it, over {{count}} cycles. Phases are estimated, and a day with no log counts as a day without it.',
   },
   beforePeriod: {
     title: 'Before your period',

@@ -24,7 +24,8 @@ export const summary = {
     soFar: 'so far',
     guessed: 'guessed',
     notLogged: 'not logged',
-    range: 'Shortest complete cycle: {{shortest}} days. Longest: {{longest}} days.',
+    range:
+      'Averages are of complete cycles. Shortest: {{shortest}} days. Longest: {{longest}} days.',
     guessedKey: 'Guessed: no end date was logged, so it is not in the average period.',
     otherBleeding_one: 'Bleeding or spotting was also logged on 1 day outside these periods.',
     otherBleeding_other:

@@ -49,7 +49,7 @@ describe('Today, Chat and Insights', () => {
     });
 
     await tap('Insights');
-    await tap(/^Bloating: /);
+    await tap(/^Bloating, Luteal/);
     expect(screen.getByText('10 of 24 days')).toBeOnTheScreen();
   });
 });
@@ -101,13 +101,13 @@ describe('the heatmap', () => {
 
   it('keeps the reminder with the counts', async () => {
     await openInsights(BLOATED);
-    await tap(/^Bloating: /);
+    await tap(/^Bloating, Luteal/);
     expect(screen.getByText(ESTIMATE_REMINDER)).toBeOnTheScreen();
   });
 
   it('leads to Chat with the question ready', async () => {
     await openInsights(BLOATED);
-    await tap(/^Bloating: /);
+    await tap(/^Bloating, Luteal/);
     await tap('What helps with bloating?');
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue('What helps with bloating?');
   });

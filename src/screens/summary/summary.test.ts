@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { ESTIMATE_REMINDER } from '@tidewren/core';
 import { aLog, aPeriod, periodsUpTo } from '../../../dev/testing/factories';
 import { tap } from '../../../dev/testing/gestures';
-import { launchSignedIn } from '../../../dev/testing/renderApp';
+import { aPhone, launchSignedIn } from '../../../dev/testing/renderApp';
 
 const periods = periodsUpTo('2027-03-01', [28, 30]);
 const withLog = entries => ({ periods, logs: [aLog('2027-02-10', entries)] });
@@ -25,6 +25,18 @@ it('offers nothing to share before the first period', async () => {
   expect(screen.queryByLabelText('Share summary')).toBeNull();
 });
 
+it('offers nothing to share until the whole history has arrived', async () => {
+  const phone = aPhone();
+  phone.server.faults.failure = 'unreachable';
+  phone.server.faults.appliesTo = request => request.path === '/sync';
+  await launchSignedIn({ periods }, phone);
+  await tap('Period started');
+  await tap('Insights');
+  await tap('Summary for a doctor or nurse');
+  expect(screen.getByText('Cycle summary')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Share summary')).toBeNull();
+});
+
 it('marks the running cycle and a guessed end', async () => {
   await openSummary({ periods: [aPeriod('2027-03-01', { endDate: null })] });
   expect(
@@ -43,7 +55,7 @@ describe('the file', () => {
   it('is made with no connection', async () => {
     const phone = await openSummary({ periods });
     await act(async () => phone.network.setOnline(false));
-    expect(await share(phone)).toContain('Shortest complete cycle: 28 days. Longest: 30 days.');
+    expect(await share(phone)).toContain('Shortest: 28 days. Longest: 30 days.');
   });
 
   it.each(['Self-recorded', ESTIMATE_REMINDER])('says "%s"', async words => {

@@ -8,7 +8,8 @@ const { text: ink, muted, brand, outline, border } = PALETTES.light;
 // Nothing rests on a background, which printers leave out. Without notes it fits A4 and Letter.
 const STYLE = `
   @page { margin: 14mm; }
-  body { max-width: 180mm; margin: 0 auto; color: ${ink}; font: 10pt/1.35 system-ui, sans-serif; }
+  html { background: white; color-scheme: only light; }
+  body { max-width: 180mm; margin: 0 auto; color: ${ink}; font: 10pt/1.35 Helvetica, Arial, sans-serif; }
   @media screen { body { padding: 16px; } }
   header, .heading { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; column-gap: 12pt; }
   header { padding-bottom: 4pt; border-bottom: 2pt solid ${brand}; }
@@ -23,6 +24,7 @@ const STYLE = `
   th, td { padding: 3pt 4pt 3pt 0; border-bottom: 1px solid ${border}; font-weight: normal; text-align: left; }
   thead th { border-color: ${outline}; color: ${muted}; font-size: 8.5pt; }
   thead th:first-child { width: 26%; }
+  .reminder { margin-top: 10pt; font-weight: bold; }
   .note { white-space: pre-wrap; overflow-wrap: anywhere; break-inside: avoid; }
   .note b { display: block; }
 `;
@@ -73,7 +75,7 @@ ${element('p', summary.origin)}
 <div class="stats">${each(summary.stats, statHtml)}</div>
 ${tableHtml(summary.cycles)}
 ${tableHtml(summary.symptoms)}
-<p>${element('b', summary.reminder)}</p>
+${element('p', summary.reminder, 'class="reminder"')}
 ${summary.notes.length > 0 ? notesHtml(summary) : ''}
 </body>
 </html>

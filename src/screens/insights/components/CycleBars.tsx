@@ -2,7 +2,7 @@ import type { Cycle } from '@tidewren/core';
 import { View } from 'react-native';
 import { Row, Stack, Text } from '../../../components/ui';
 import { useDates } from '../../../hooks/useDates';
-import { RADIUS, themedStyles } from '../../../theme';
+import { RADIUS, SPACE, themedStyles } from '../../../theme';
 import { AverageLine, Mark } from './chartMarks';
 
 const PLOT_HEIGHT = 104;
@@ -18,7 +18,7 @@ export function CycleBars({ cycles, tallest, average }: Props) {
   const dayHeight = PLOT_HEIGHT / Math.max(tallest, average ?? 0);
   return (
     <Stack gap="xs">
-      <View style={styles.columns}>
+      <View style={styles.plot}>
         {average !== undefined && (
           <View style={[styles.average, { bottom: average * dayHeight - 1 }]}>
             <AverageLine />
@@ -28,7 +28,7 @@ export function CycleBars({ cycles, tallest, average }: Props) {
           <Bar key={cycle.start} cycle={cycle} tallest={tallest} dayHeight={dayHeight} />
         ))}
       </View>
-      <View style={styles.columns}>
+      <View style={styles.captions}>
         {cycles.map(cycle => (
           <BarCaption key={cycle.start} cycle={cycle} />
         ))}
@@ -71,15 +71,16 @@ function BarCaption({ cycle }: { cycle: Cycle }) {
           {cycle.periodLength}
         </Text>
       </Row>
-      <Text variant="gridLabel" color="muted">
-        {dates.shortMonth(cycle.start)}
+      <Text variant="gridLabel" color="muted" centered>
+        {dates.dayAndMonth(cycle.start)}
       </Text>
     </Stack>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  columns: { flexDirection: 'row', alignItems: 'flex-end' },
+  plot: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
+  captions: { flexDirection: 'row', gap: SPACE.xs },
   average: { position: 'absolute', left: 0, right: 0 },
   // The card's colour keeps the average line from running through the number.
   length: { marginBottom: 2, paddingHorizontal: 2, backgroundColor: colors.card },

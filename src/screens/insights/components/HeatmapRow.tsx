@@ -1,4 +1,4 @@
-import { CYCLE_PHASES, type PhaseShare, type SymptomShares } from '@tidewren/core';
+import { CYCLE_PHASES, type CyclePhase, type PhaseShare, type SymptomShares } from '@tidewren/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TableRow, Text, Touchable, useOpenSheet } from '../../../components/ui';
@@ -8,49 +8,56 @@ import { SymptomSheet } from './SymptomSheet';
 
 const CELL_MARGIN = 2;
 
-/** The whole row is one target, and one stop for a screen reader. */
-export function HeatmapRow({
-  symptom,
-  cycleCount,
-}: {
+interface Props {
   symptom: SymptomShares;
   cycleCount: number;
-}) {
-  const { t } = useTranslation();
-  const phaseName = usePhaseName();
-  const openSheet = useOpenSheet();
-  const { id, shares } = symptom;
-  const label = t(`catalog.symptoms.${id}`);
-  const spokenShares = CYCLE_PHASES.filter(phase => shares[phase].phaseDays > 0).map(phase =>
-    t(`insights.heatmap.${shares[phase].isTypical ? 'spokenTypicalShare' : 'spokenShare'}`, {
-      phase: phaseName(phase),
-      percent: shares[phase].percent,
-    }),
-  );
+}
 
+export function HeatmapRow({ symptom, cycleCount }: Props) {
+  const { t } = useTranslation();
+  const openSheet = useOpenSheet();
+  const name = t(`catalog.symptoms.${symptom.id}`);
+  const showCounts = () => openSheet(<SymptomSheet symptom={symptom} cycleCount={cycleCount} />);
   return (
-    <Touchable
-      label={`${label}: ${spokenShares.join('; ')}`}
-      accessibilityHint={t('insights.heatmap.hint')}
-      onPress={() => openSheet(<SymptomSheet symptom={symptom} cycleCount={cycleCount} />)}
-    >
-      <TableRow label={<Text variant="label">{label}</Text>}>
-        {CYCLE_PHASES.map(phase => (
-          <Cell key={phase} {...shares[phase]} />
-        ))}
-      </TableRow>
-    </Touchable>
+    <TableRow label={<Text variant="label">{name}</Text>}>
+      {CYCLE_PHASES.map(phase => (
+        <Cell
+          key={phase}
+          name={name}
+          phase={phase}
+          share={symptom.shares[phase]}
+          onPress={showCounts}
+        />
+      ))}
+    </TableRow>
   );
 }
 
-function Cell({ percent, phaseDays, isTypical }: PhaseShare) {
+interface CellProps {
+  name: string;
+  phase: CyclePhase;
+  share: PhaseShare;
+  onPress(): void;
+}
+
+function Cell({ name, phase, share: { percent, phaseDays, isTypical }, onPress }: CellProps) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'insights.heatmap.cell' });
+  const phaseName = usePhaseName();
   const { fill, text } = heatColors(percent, useScheme());
+  const hasDays = phaseDays > 0;
+  const spoken = isTypical ? 'typical' : 'share';
   return (
-    <View style={[styles.cell, { backgroundColor: fill }]}>
-      <Text variant="gridCell" weight={isTypical ? 'bold' : 'regular'} style={{ color: text }}>
-        {phaseDays > 0 ? percent : '–'}
-      </Text>
-    </View>
+    <Touchable
+      label={t(hasDays ? spoken : 'noDays', { name, phase: phaseName(phase), percent })}
+      accessibilityHint={t('hint')}
+      onPress={onPress}
+    >
+      <View style={[styles.cell, { backgroundColor: fill }]}>
+        <Text variant="gridCell" weight={isTypical ? 'bold' : 'regular'} style={{ color: text }}>
+          {hasDays ? percent : '–'}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 

@@ -23,6 +23,7 @@ export function PhaseTips({ counts }: { counts: SymptomCounts }) {
 
   return (
     <Section title={t('title')}>
+      <EstimateReminder />
       <OptionTiles
         label={t('phase')}
         options={CYCLE_PHASES.map(value => ({ value, label: phaseName(value) }))}
@@ -35,7 +36,6 @@ export function PhaseTips({ counts }: { counts: SymptomCounts }) {
           <Tip key={tip.article.id} tip={tip} phase={phase} />
         ))}
       </ListCard>
-      <EstimateReminder />
     </Section>
   );
 }
