@@ -12,14 +12,12 @@ export function ReadAloudButton({ text }: { text: string }) {
   const { speaker } = useServices();
   const [isSpeaking, setSpeaking] = useState(false);
 
-  async function speak() {
+  function speak() {
     setSpeaking(true);
-    try {
-      await speaker.speak(plainText(text));
-    } catch {
-      toast({ message: t('failed'), isError: true });
-    }
-    setSpeaking(false);
+    speaker
+      .speak(plainText(text))
+      .catch(() => toast({ message: t('failed'), isError: true }))
+      .finally(() => setSpeaking(false));
   }
 
   return isSpeaking ? (
