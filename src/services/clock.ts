@@ -19,21 +19,35 @@ declare const performance: { now(): number };
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
-function localTimestamp(instant: Date): string {
-  const offset = -instant.getTimezoneOffset();
-  const wallTime = new Date(instant.getTime() + offset * 60_000).toISOString().slice(0, 19);
-  const minutes = Math.abs(offset);
-  const sign = offset < 0 ? '-' : '+';
-  return `${wallTime}${sign}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
-}
+const MINUTE_MS = 60_000;
 
-/** A clock in the system's time zone. */
-export const createClock = (now: () => Date): Clock => ({
-  now,
-  steadyMs: () => performance.now(),
-  today: () => localTimestamp(now()).slice(0, 10),
-  hour: () => now().getHours(),
-  // A date and time with no offset is read as local time.
-  instantAt: (day, hour, minute) => new Date(`${day}T${twoDigits(hour)}:${twoDigits(minute)}:00`),
-  localTimestamp,
-});
+/** `utcOffsetAt` gives the minutes by which the phone's clock is ahead of UTC. */
+export function createClock(
+  now: () => Date,
+  utcOffsetAt = (instant: Date) => -instant.getTimezoneOffset(),
+): Clock {
+  function localTimestamp(instant: Date): string {
+    const offset = utcOffsetAt(instant);
+    const wallTime = new Date(instant.getTime() + offset * MINUTE_MS).toISOString().slice(0, 19);
+    const minutes = Math.abs(offset);
+    const sign = offset < 0 ? '-' : '+';
+    return `${wallTime}${sign}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+  }
+
+  function instantAt(day: Day, hour: number, minute: number): Date {
+    const asIfUtc = new Date(`${day}T${twoDigits(hour)}:${twoDigits(minute)}:00Z`);
+    const withOffsetAt = (guess: Date) =>
+      new Date(asIfUtc.getTime() - utcOffsetAt(guess) * MINUTE_MS);
+    // The first guess can fall on the other side of a change of the clocks.
+    return withOffsetAt(withOffsetAt(asIfUtc));
+  }
+
+  return {
+    now,
+    steadyMs: () => performance.now(),
+    today: () => localTimestamp(now()).slice(0, 10),
+    hour: () => Number(localTimestamp(now()).slice(11, 13)),
+    instantAt,
+    localTimestamp,
+  };
+}

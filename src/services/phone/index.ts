@@ -1,3 +1,4 @@
+import { getTimeZone } from 'react-native-localize';
 import type { Services } from '..';
 import { createClock } from '../clock';
 import { createAppleSignIn } from './appleSignIn';
@@ -16,8 +17,9 @@ import { createRecorder } from './recorder';
 import { createSpeaker } from './speaker';
 import { splash } from './splash';
 import { storage } from './storage';
+import { createUtcOffset } from './utcOffset';
 
-const clock = createClock(() => new Date());
+const clock = createClock(() => new Date(), createUtcOffset(getTimeZone));
 
 /** Call once, at launch: it also deletes the files that an earlier run left in the cache. */
 export const createPhoneServices = (): Services => ({
