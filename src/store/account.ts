@@ -11,7 +11,6 @@ import type { Phone } from './phone';
 import { recordActions, type RecordActions } from './records/actions';
 import { importRecords, type ImportedRecords } from './records/importRecords';
 import type { RecordsState } from './records/records';
-import type { Cancel } from './timer';
 
 /** Everything of the signed-in user's that the screens work with. */
 export interface Account extends RecordActions, ReturnType<typeof persistedStores> {
@@ -21,8 +20,6 @@ export interface Account extends RecordActions, ReturnType<typeof persistedStore
   sync: StoreApi<SyncState>;
   /** `onProgress` gets the share that is done, up to 1. */
   importRecords(records: ImportedRecords, onProgress: (share: number) => void): Promise<void>;
-  /** Calls back when the user is signed out, for any reason; not when the app merely stops. */
-  onClose(callback: () => void): Cancel;
 }
 
 export type OpenAccount = Awaited<ReturnType<typeof openAccount>>;
@@ -46,7 +43,6 @@ export async function openAccount(
     saveLog: actions.saveLog,
     onErased,
   });
-  const closeCallbacks = new Set<() => void>();
 
   const account: Account = {
     ...actions,
@@ -56,16 +52,11 @@ export async function openAccount(
     records: replica.records,
     sync: sync.store,
     importRecords: (records, onProgress) => importRecords(replica, records, onProgress),
-    onClose(callback) {
-      closeCallbacks.add(callback);
-      return () => closeCallbacks.delete(callback);
-    },
   };
 
   return {
     account,
     requestDeletion: sync.requestDeletion,
-    tellClosed: () => closeCallbacks.forEach(callback => callback()),
     stop() {
       sync.stop();
       folder.close();

@@ -41,7 +41,6 @@ export function createSessionKeeper(phone: Phone, saved: StoreApi<SavedSession>)
     const { session } = live.getState();
     session?.stop();
     live.setState({ session: null });
-    session?.opened?.tellClosed();
   }
 
   async function finishWipe() {
