@@ -1,5 +1,6 @@
 import type { Locator, Page } from 'playwright-core';
 import type { SwitchName } from '../../dev/preview/phone/switches';
+import { labelled } from '../../dev/testing/labelled';
 
 type Name = string | RegExp;
 
@@ -8,7 +9,7 @@ const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'switch', 'tab', 'link'] a
 /** Drives the app as a screen reader does: by roles and spoken labels alone. */
 export function drivePhone(page: Page) {
   const control = (name: Name): Locator =>
-    CONTROL_ROLES.map(role => page.getByRole(role, { name, exact: true }))
+    CONTROL_ROLES.map(role => page.getByRole(role, { name: labelled(name) }))
       .reduce((either, other) => either.or(other))
       .first();
 

@@ -34,6 +34,9 @@ interface RowProps {
   hint?: string;
 }
 
+/** The hint often holds the row's state, so it is spoken even when a screen reader skips hints. */
+const spokenRow = ({ label, hint }: RowProps) => (hint ? `${label} – ${hint}` : label);
+
 /** An icon, a label and a hint, with an optional control at the end. */
 export function ListRow({
   glyph,
@@ -68,12 +71,7 @@ export function LinkRow({
   ...row
 }: RowProps & { onPress(): void; disabled?: boolean }) {
   return (
-    <Touchable
-      label={row.label}
-      accessibilityHint={row.hint}
-      disabled={disabled}
-      onPress={() => onPress()}
-    >
+    <Touchable label={spokenRow(row)} disabled={disabled} onPress={() => onPress()}>
       <ListRow {...row}>
         <Icon glyph={ChevronRight} size={18} color="faint" />
       </ListRow>
@@ -93,8 +91,7 @@ export function SwitchRow({ value, onChange, disabled, ...row }: SwitchRowProps)
   return (
     <Touchable
       role="switch"
-      label={row.label}
-      accessibilityHint={row.hint}
+      label={spokenRow(row)}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -2,6 +2,7 @@ import { CYCLE_PHASES, type ByPhase } from '@tidewren/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Section, Stack, Text } from '../../components/ui';
+import { usePhaseName } from '../../hooks/usePhaseName';
 import { useColors } from '../../theme';
 
 interface Props {
@@ -13,11 +14,12 @@ interface Props {
 export function PhaseBars({ title, averages, spell }: Props) {
   const { t } = useTranslation();
   const { tones } = useColors();
+  const phaseName = usePhaseName();
   const rows = CYCLE_PHASES.map(phase => {
     const value = averages[phase];
     return {
       phase,
-      name: t(`catalog.phases.${phase}`),
+      name: phaseName(phase),
       value: value ?? 0,
       text: value === null ? t('health.averages.tooFew') : spell(value),
     };

@@ -3,7 +3,7 @@ import type { SymptomCount, SymptomCounts } from '@tidewren/core';
 import { useTranslation } from 'react-i18next';
 import { SYMPTOM_GLYPHS } from '../../../components/entries/symptomGlyphs';
 import { ListCard, Section, Text } from '../../../components/ui';
-import { useAskInChat } from '../useAskInChat';
+import { useAskInChat } from '../../../hooks/useAskInChat';
 import { InsightRow } from './InsightRow';
 import { Tally } from './Tally';
 

@@ -7,7 +7,7 @@ import { EstimateReminder } from '../../../components/EstimateReminder';
 import { Badge, Button, Card, Row, Sheet, Stack, Text, useSheet } from '../../../components/ui';
 import { usePhaseName } from '../../../hooks/usePhaseName';
 import { RADIUS, useColors } from '../../../theme';
-import { useAskInChat } from '../useAskInChat';
+import { useAskInChat } from '../../../hooks/useAskInChat';
 
 /** The counts behind a row of the heatmap, and a question for Chat. */
 export function SymptomSheet({

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Stack, Text } from '../../../components/ui';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { useOverview } from '../../../hooks/useOverview';
+import { usePhaseName } from '../../../hooks/usePhaseName';
 import { PhaseRing } from './PhaseRing';
 
 const RING_SIZE = 212;
@@ -12,12 +13,13 @@ const RING_SIZE = 212;
 export function CycleDial({ estimate }: { estimate: Estimate }) {
   const { t } = useTranslation();
   const { history, hideFertileWindow } = useOverview();
+  const phaseName = usePhaseName();
   const isLargeText = useLargeText();
   const { phase, status, daysLate, cycleDay, fertileStart, fertileEnd } = estimate;
   const isFertile = !hideFertileWindow && isWithin(history.today, fertileStart, fertileEnd);
 
   const phaseBadge = phase !== 'unknown' && (
-    <Badge tone={phase} label={t('today.phaseEstimate', { phase: t(`catalog.phases.${phase}`) })} />
+    <Badge tone={phase} label={t('today.phaseEstimate', { phase: phaseName(phase) })} />
   );
 
   return (

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { phaseInsight, suggestedQuestions } from '@tidewren/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Card, Chip, Icon, Row, Text } from '../../../components/ui';
+import { useAskInChat } from '../../../hooks/useAskInChat';
 import { useOverview } from '../../../hooks/useOverview';
 
 const QUESTIONS_SHOWN = 3;
 
 /** What is typical for this user in this phase, and questions that lead on to Chat. */
 export function InsightCard() {
-  const navigation = useNavigation();
+  const askInChat = useAskInChat();
   const overview = useOverview();
   if (overview.estimate?.status === 'outOfDate') {
     // The prompt to add a period already says all that can be said.
@@ -33,7 +33,7 @@ export function InsightCard() {
             key={question}
             label={question}
             glyph={MessageCircle}
-            onPress={() => navigation.navigate('Tabs', { screen: 'Chat', params: { question } })}
+            onPress={() => askInChat(question)}
           />
         ))}
       </Row>
