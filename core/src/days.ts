@@ -11,15 +11,25 @@ export const daySchema = z.iso
   .date('must be a real day, written YYYY-MM-DD')
   .refine(day => day >= '1900-01-01' && day < '2200-01-01', 'must be between 1900 and 2199');
 
+const DAYS_IN_SHORTEST_MONTH = 28;
+
 // Numbers skip moment's format parser, which is its slowest part.
 const parse = (day: Day) =>
   moment.utc(Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, dayOfMonth(day)));
 
 const toDay = (date: moment.Moment): Day => date.toISOString().slice(0, 10);
 
+const dayIn = (month: Month, date: number): Day => `${month}-${String(date).padStart(2, '0')}`;
+
 export const isDay = (text: string): boolean => daySchema.safeParse(text).success;
 
-export const addDays = (day: Day, count: number): Day => toDay(parse(day).add(count, 'days'));
+export function addDays(day: Day, count: number): Day {
+  const date = dayOfMonth(day) + count;
+  // Most steps are short, and a date that every month has needs no calendar.
+  return date >= 1 && date <= DAYS_IN_SHORTEST_MONTH
+    ? dayIn(monthOf(day), date)
+    : toDay(parse(day).add(count, 'days'));
+}
 
 /** Positive when `to` is the later day. */
 export const daysBetween = (from: Day, to: Day): number => parse(to).diff(parse(from), 'days');
@@ -46,7 +56,7 @@ export const addMonths = (month: Month, count: number): Month =>
 
 export function daysOfMonth(month: Month): Day[] {
   const length = parse(`${month}-01`).daysInMonth();
-  return Array.from({ length }, (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`);
+  return Array.from({ length }, (_, index) => dayIn(month, index + 1));
 }
 
 /** Every day from `first` to `last`, both included. */

@@ -7,7 +7,7 @@ import {
   patchPeriods,
   type Patch,
 } from '../store/records/patch';
-import { logOn, type RecordsState } from '../store/records/records';
+import { logOn, messagesSince, type RecordsState } from '../store/records/records';
 import type { Write } from './writes';
 
 const replayProfile = (from: Profile, writes: Write[]) =>
@@ -32,7 +32,7 @@ function replayPeriods(from: Period[], writes: Write[]) {
 }
 
 function replayMessages(from: ChatMessage[], writes: Write[]) {
-  const patch: Patch<ChatMessage> = new Map();
+  const patch = new Map<string, ChatMessage>();
   let messages = from;
   for (const write of writes) {
     if (write.kind === 'saveMessage') {
@@ -42,7 +42,13 @@ function replayMessages(from: ChatMessage[], writes: Write[]) {
       patch.clear();
     }
   }
-  return patchMessages(messages, patch);
+  const [oldest] = [...patch.values()].map(message => message.createdAt).sort();
+  if (oldest === undefined) {
+    return messages;
+  }
+  // A changed message keeps its time, so none before the oldest of these is replaced.
+  const recent = messagesSince(messages, oldest);
+  return messages.slice(0, messages.length - recent.length).concat(patchMessages(recent, patch));
 }
 
 function replayLogs(from: RecordsState, writes: Write[], days: Day[]) {

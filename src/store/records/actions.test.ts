@@ -165,6 +165,15 @@ test('a changed message keeps its place', async () => {
   ]);
 });
 
+test('changing a message leaves those before and after it', async () => {
+  const { phone } = await signedInPhone();
+  ['First', 'Second', 'Third'].forEach(text => phone.account().saveMessage(aMessage(text)));
+
+  phone.account().saveMessage({ ...phone.records().messages[1], text: 'Changed' });
+
+  expect(phone.records().messages.map(({ text }) => text)).toEqual(['First', 'Changed', 'Third']);
+});
+
 describe('the export', () => {
   test("is the same as the server's", async () => {
     const { phone, onServer } = await signedInPhone({

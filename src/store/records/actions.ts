@@ -5,7 +5,7 @@ import { dequal } from 'dequal';
 import { v4 as uuid } from 'uuid';
 import type { Clock } from '../../services/clock';
 import type { Replica } from '../../sync/replica';
-import { isFromHealth, logOn } from './records';
+import { isFromHealth, logOn, messagesSince } from './records';
 
 const storableEntries = (entries: LogEntries): LogEntries => ({
   ...entriesOf(entries),
@@ -26,8 +26,9 @@ export function recordActions(replica: Replica, clock: Clock) {
     const { messages } = shown();
     const last = messages.at(-1);
     const earliest = last ? Date.parse(last.createdAt) + 1 : 0;
+    const sinceWritten = messagesSince(messages, new Date(createdAt).toISOString());
     return (
-      messages.find(message => message.id === id)?.createdAt ??
+      sinceWritten.find(message => message.id === id)?.createdAt ??
       new Date(Math.max(Date.parse(createdAt), earliest)).toISOString()
     );
   }
@@ -82,6 +83,7 @@ export function recordActions(replica: Replica, clock: Clock) {
       replica.edit({ kind: 'changeSettings', change });
     },
 
+    /** To change a message, pass it again with the same id and time. */
     saveMessage(message: ChatMessage): void {
       replica.edit({
         kind: 'saveMessage',

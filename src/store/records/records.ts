@@ -1,5 +1,6 @@
 import { isWithin, monthOf } from '@tidewren/core';
 import type { ChatMessage, DailyLog, Day, Month, Period, Profile } from '@tidewren/core';
+import { takeRightWhile } from 'es-toolkit/array';
 
 export interface RecordsState {
   profile: Profile;
@@ -30,6 +31,10 @@ export function logsBetween({ logs }: WithLogs, first: Day, last: Day): DailyLog
 /** Oldest first. */
 export const allLogs = (state: WithLogs): DailyLog[] =>
   logsBetween(state, '0000-01-01', '9999-12-31');
+
+/** The messages written at `time` or later. Reads from the end, so older ones cost nothing. */
+export const messagesSince = (messages: ChatMessage[], time: string): ChatMessage[] =>
+  takeRightWhile(messages, message => message.createdAt >= time);
 
 /** Such a period stays on the phone. */
 export const isFromHealth = (period: Period): boolean => period.source === 'health';
