@@ -10,7 +10,8 @@ export async function readChanges(db: Database, userId: string, since: number): 
   const after = since > user.cursor ? 0 : since;
 
   // One statement sees all three tables at one moment. "With ties" keeps the rows of one write on
-  // one page, so the next page can start after its cursor.
+  // one page, so the next page can start after its cursor. With the size in a subquery, PostgreSQL
+  // plans to stop early. Otherwise it sorts a whole account for each page, if it took it for small.
   const { rows } = await sql<Change>`
     select type, id, record, cursor from (
       select 'log' as type, id, record, cursor, user_id from logs
@@ -19,7 +20,7 @@ export async function readChanges(db: Database, userId: string, since: number): 
     ) as changes
     where user_id = ${userId} and cursor > ${after}
     order by cursor
-    fetch first ${sql.lit(PAGE_SIZE)} rows with ties
+    fetch first (select ${sql.lit(PAGE_SIZE)}) rows with ties
   `.execute(db);
 
   return { profile: user.profile, ...toSyncPage(rows, after) };
