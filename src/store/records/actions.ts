@@ -52,13 +52,16 @@ export function recordActions(replica: Replica, clock: Clock) {
 
     /** Saves nothing when it returns a problem. */
     savePeriod(period: Period): PeriodProblem | null {
-      const periods = shown().periods.filter(other => !isFromHealth(other));
-      const problem = checkPeriod(period, { periods, today: clock.today() });
+      const { periods } = shown();
+      const ownInReach = periods
+        .filter(({ endDate }) => endDate === null || endDate >= period.startDate)
+        .filter(other => !isFromHealth(other));
+      const problem = checkPeriod(period, { periods: ownInReach, today: clock.today() });
       if (problem) {
         return problem;
       }
       if (isFromHealth(period)) {
-        const confirmed = periods.find(({ id }) => id === period.id);
+        const confirmed = periods.find(other => other.id === period.id && !isFromHealth(other));
         if (confirmed) {
           return { kind: 'overlap', other: confirmed };
         }
