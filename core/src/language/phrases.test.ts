@@ -13,6 +13,7 @@ const finds = (phrase, text) => finderOf(phrase)(text)('sought').length > 0;
 
 it.each([
   ['another form of a word', 'leg ache', 'leg aching'],
+  ['an irregular form of a verb', 'wake up', 'woken up'],
   ['a typo', 'swollen leg', 'swolen leg'],
   ['one of several words', 'sore|hot leg', 'hot leg'],
   ['a phrase of another list', 'sore @limb', 'sore arm'],

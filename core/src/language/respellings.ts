@@ -30,7 +30,7 @@ const WRITTEN_AS: Record<string, string> = {
   'here is': 'heres',
   'let us': "let's",
   'do you': 'dyou dya',
-  cannot: 'cant cnt cnat cannae canny',
+  cannot: 'cant cnt cnat cannae canny cyaan',
   'could not': 'couldnt cudnt coudnt couldnae',
   'do not': 'dont dnt dnot dinnae',
   'does not': 'doesnt dosent doesent dosnt disnae',

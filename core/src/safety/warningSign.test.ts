@@ -58,6 +58,16 @@ describe('emergencies', () => {
     expect(levelOf('my friend is bleeding loads and she fainted')).toBe('emergency');
   });
 
+  it('adds up two vague signs of a stroke', () => {
+    expect(levelOf('my cheek is tingly and my hand is clumsy')).toBe('emergency');
+  });
+
+  it('joins the parts of a sign across sentences', () => {
+    expect(levelOf('Did a test on Friday and it was positive. I keep going faint.')).toBe(
+      'emergency',
+    );
+  });
+
   it('reads through typos', () => {
     expect(levelOf('bleedin sooo hevy n rly dizy')).toBe('emergency');
   });
@@ -97,6 +107,8 @@ describe('harmless messages', () => {
     'heavy flow, awful cramps, tired and sad',
     'a little dizzy after my run',
     'took 2 ibuprofen',
+    'filled my cup in 6 hours',
+    'light bleeding and a bit dizzy',
     "I've been bleeding for 5 days",
     'log unprotected sex',
   ])('lets the everyday message "%s" pass', message => {

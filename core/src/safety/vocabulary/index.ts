@@ -10,7 +10,9 @@ import { OVERDOSE } from './overdose';
 import { PAIN } from './pain';
 import { PREGNANCY } from './pregnancy';
 import { SELF_INJURY } from './selfInjury';
+import { STROKE } from './stroke';
 import { SUICIDE } from './suicide';
+import { SUICIDE_HINTS } from './suicideHints';
 
 /** One lexicon, so a phrase may use a list from any file. `Lexicon` explains the notation. */
 export const VOCABULARY = {
@@ -26,7 +28,9 @@ export const VOCABULARY = {
   ...PAIN,
   ...PREGNANCY,
   ...SELF_INJURY,
+  ...STROKE,
   ...SUICIDE,
+  ...SUICIDE_HINTS,
 };
 
 export type Concept = keyof typeof VOCABULARY;

@@ -93,6 +93,13 @@ it('repeats a symptom for a day that follows "again"', () => {
   expect(daysIn('headache on Monday, and again today')).toEqual(['2027-03-08', WEDNESDAY]);
 });
 
+it.each(['no headache yesterday but one today', "didn't have cramps on Monday, but I do now"])(
+  'finds the day of a symptom that is denied for another: %s',
+  message => {
+    expect(daysIn(message)).toEqual([WEDNESDAY]);
+  },
+);
+
 it('follows a corrected day', () => {
   expect(daysIn('I had cramps on Monday, no wait, Sunday')).toEqual(['2027-03-07']);
 });

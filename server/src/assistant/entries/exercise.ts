@@ -5,6 +5,7 @@ import {
   has,
   is,
   isContent,
+  isUnknown,
   numbersOf,
   REACH,
   says,
@@ -83,7 +84,16 @@ function isReportedAsDone(terms: Term[], { anchor, clause }: Mention): boolean {
   const lead = piece.filter(term => term.index < anchor.index);
   const isBare = piece.every(term => term === anchor || !isContent(term)) && !tenseOf(clause);
   const isDone = tenseOf(clause) === 'past' || says(lead, 'been', 'done');
-  return !has(lead, 'cause', 'setting', 'scarcely') && (isDone || isBare || has(lead, 'request'));
+  // "running a hotel"
+  const hasOtherObject =
+    terms[anchor.index + 1]?.text === 'a' &&
+    isUnknown(terms[anchor.index + 2]) &&
+    !says(piece, 'mile', 'kilometre', 'kilometer', 'lap', 'trail', 'race');
+  return (
+    !hasOtherObject &&
+    !has(lead, 'cause', 'setting', 'scarcely') &&
+    (isDone || isBare || has(lead, 'request'))
+  );
 }
 
 /** "swam some laps" is one swim. */

@@ -38,7 +38,12 @@ function isFelt(terms: Term[], term: Term): boolean {
     hasAdverb || !lead || is(lead, 'feel', 'self', 'me', 'or', 'request', 'habit', 'joint');
   // Straight after "I" it is a verb: "I wiped".
   const isVerb = term.words.length === 1 && is(before.at(-1), 'self');
-  return isOfUser && !isVerb && !isContent(next) && !is(next, 'article', 'duration');
+  // "spent Saturday travelling"
+  const takesDayAsObject =
+    term.text === 'spent' && is(next, 'day') && isContent(terms[term.index + 2]);
+  return (
+    isOfUser && !isVerb && !takesDayAsObject && !isContent(next) && !is(next, 'article', 'duration')
+  );
 }
 
 /** To deny having slept well is to report a restless night. */

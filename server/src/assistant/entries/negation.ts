@@ -39,10 +39,12 @@ function isReachedBy(cues: Role[], terms: Term[], term: Term): boolean {
   return !has(gap, 'day') && (!word || (more.length === 0 && Boolean(isAdjective)));
 }
 
-/** "nausea yes, vomiting no" */
+/** "nausea yes, vomiting no", but not "the fever has gone, the chills have not". */
 function isBareNo(terms: Term[], term: Term): boolean {
   const next = terms[term.index + 1];
-  return is(term, 'negation') && (!next || is(next, 'joint'));
+  const before = termsBefore(terms, term);
+  const deniesAnEnd = is(before.at(-1), 'verb') && has(before, 'gone');
+  return is(term, 'negation') && (!next || is(next, 'joint')) && !deniesAnEnd;
 }
 
 /** "the headache is gone", "cramps and nausea have stopped", but not "it hasn't gone". */
@@ -78,7 +80,10 @@ export function isDenied(terms: Term[], said: Term[], meaning: Meaning): boolean
   const isNegated =
     !has(said, 'negation') &&
     (isOnePiece ? [first, last] : [last]).some(term => isReachedBy(['negation'], terms, term));
-  return isNegated || (canEnd && (isGone(terms, last) || is(terms[first.index - 1], 'ceased')));
+  return (
+    isNegated ||
+    (canEnd && (isGone(terms, last) || said.some(term => is(terms[term.index - 1], 'ceased'))))
+  );
 }
 
 export const isLacking = (terms: Term[], term: Term): boolean =>

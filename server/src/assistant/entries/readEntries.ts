@@ -2,6 +2,7 @@ import type { Day, ProposedLog, SymptomId } from '@tidewren/core';
 import { toClauses } from './clauses';
 import { applyCorrections } from './corrections';
 import { dateMentions } from './dating';
+import { withUnsaidMentions } from './ellipsis';
 import { withSessions } from './exercise';
 import { findNote, mealText } from './freeText';
 import { findMentions, type Mention } from './mentions';
@@ -13,7 +14,7 @@ import { HIGH_STRESS_WORDS } from './vocabulary/lifestyle';
 function parse(message: string) {
   const terms = applyCorrections(toTerms(message));
   const clauses = toClauses(terms);
-  return { terms, clauses, mentions: findMentions(terms, clauses) };
+  return { terms, clauses, mentions: withUnsaidMentions(clauses, findMentions(terms, clauses)) };
 }
 
 /** 1 to 3, by the words of degree around it. */

@@ -39,6 +39,8 @@ it.each([
   'Maya threw up',
   'my son is ill, fever and chills',
   'the movie was so sad',
+  'the baby threw up on me',
+  'bloated software',
 ])('proposes nothing about another subject: %s', message => {
   expect(read(message)).toEqual([]);
 });
@@ -67,4 +69,8 @@ it('takes a polite request for a report', () => {
 
 it('keeps what another person does to the user', () => {
   expect(read('my boss made me cry')).toEqual([{ date: TODAY, symptomIds: ['tearful'] }]);
+});
+
+it('takes a hedged report for a report', () => {
+  expect(read('flow is on the lighter end')).toEqual([{ date: TODAY, flow: 'light' }]);
 });

@@ -1,8 +1,9 @@
 import { headOf, startsSentence, tenseOf, type Clause } from './clauses';
 import type { Mention } from './mentions';
 import { hasOtherSubject, keepsSubject } from './subject';
-import { has, is, termsBefore } from './terms';
+import { has, is, says, termsAfter, termsBefore } from './terms';
 import { ROUTINE_VERBS } from './vocabulary/grammar';
+import { THINGS } from './vocabulary/lookalikes';
 
 /** How a clause is meant. Only a report of the user's own day holds entries. */
 type Stance = 'report' | 'question' | 'hypothetical' | 'plan' | 'generality' | 'otherPerson';
@@ -84,6 +85,12 @@ function carriesOn(stance: Stance, clause: Clause, previous: Clause | undefined)
     case 'report':
       return true;
     case 'hypothetical':
+      // "I wish I slept well and felt energetic"
+      return (
+        !has(terms, 'day') &&
+        (tenseOf(clause) !== 'past' ||
+          (says(previous?.terms ?? [], 'wish', 'if') && has(joint, 'and')))
+      );
     case 'generality':
       return !has(terms, 'day') && tenseOf(clause) !== 'past';
     case 'question':
@@ -115,6 +122,11 @@ function isSubjectMatter({ clause, terms }: Mention): boolean {
   return lead?.text === 'about';
 }
 
+/** "bloated software", "spotting typos" */
+const describesAThing = ({ clause, anchor, meaning }: Mention) =>
+  ['symptom', 'flow'].includes(meaning.kind) &&
+  THINGS.has(termsAfter(clause.terms, anchor)[0]?.text ?? '');
+
 /** The mentions in which users tell of their own day. */
 export function ownReports(clauses: Clause[], mentions: Mention[]): Mention[] {
   const reported = new Set(reportsAmong(clauses).flatMap(clause => clause.terms));
@@ -122,6 +134,7 @@ export function ownReports(clauses: Clause[], mentions: Mention[]): Mention[] {
     mention =>
       !mention.isDenied &&
       !isSubjectMatter(mention) &&
+      !describesAThing(mention) &&
       mention.terms.every(term => reported.has(term)),
   );
 }

@@ -60,12 +60,13 @@ function isOffTopic(clause: Clause): boolean {
   );
 }
 
-/** "the kids are driving me mad", "everyone is getting on my nerves" */
-const involvesUser = ({ terms }: Clause) =>
-  says(
-    terms.filter(term => !is(term, 'person')),
-    'me',
-  ) || says(terms.filter(isName), 'my');
+/** True in "the kids are driving me mad" and "he gets on my nerves", not in "he ran at me". */
+function involvesUser({ terms }: Clause): boolean {
+  const isOnlyAPlace = (term: Term, index: number) =>
+    is(term, 'me') && is(terms[index - 1], 'preposition', 'setting');
+  const telling = terms.filter((term, index) => !is(term, 'person') && !isOnlyAPlace(term, index));
+  return says(telling, 'me') || says(terms.filter(isName), 'my');
+}
 
 /** Whether the clause is about someone or something other than the user. */
 export function hasOtherSubject(clause: Clause): boolean {

@@ -5,6 +5,7 @@ import {
   BEFORE_NAME,
   DIARY_SHORTHAND,
   HESITATIONS,
+  REAL_SIDES,
   SPOKEN_ASIDES,
 } from './vocabulary/shorthand';
 
@@ -72,9 +73,20 @@ function isFiller(tokens: Token[], index: number): boolean {
 /** A filler takes its commas with it, so "my head is, like, pounding" stays in one piece. */
 function withoutFillers(tokens: Token[]): Token[] {
   const fillers = tokens.map((_, index) => isFiller(tokens, index));
-  return tokens.filter(({ text }, index) =>
-    text === ',' ? !fillers[index - 1] && !fillers[index + 1] : !fillers[index],
-  );
+  // In "my back is, like, it hurts" the speaker starts again, so that comma stays.
+  const isRealPause = (index: number) =>
+    tokens[index + 1]?.text === 'it' || (!fillers[index - 1] && !fillers[index + 1]);
+  return tokens.filter(({ text }, index) => (text === ',' ? isRealPause(index) : !fillers[index]));
+}
+
+/** "on the heavy side" is "heavy". */
+function withoutHedges(tokens: Token[]): Token[] {
+  const isHedged = (index: number) =>
+    tokens[index - 2]?.text === 'on' &&
+    tokens[index - 1]?.text === 'the' &&
+    ['side', 'end'].includes(tokens[index + 1]?.text ?? '') &&
+    !REAL_SIDES.has(tokens[index]?.text ?? '');
+  return tokens.filter((_, index) => ![index + 2, index + 1, index - 1].some(isHedged));
 }
 
 function withNumbersJoined(tokens: Token[]): Token[] {
@@ -113,14 +125,16 @@ function placeholdersOf(word: string): string[] {
 
 /** The message in lower case, with shorthand written out, typos mended and numbers as digits. */
 export const toWords = (message: string, correctionsOf: Speller): Word[] =>
-  withNumbersJoined(withoutFillers(plainTokens(message, correctionsOf))).map(token => {
-    const text = toDigits(token.text);
-    const isCapitalised = isCapitalisedIn(message, token);
-    const keys = [
-      `=${text}`,
-      stemmer(text),
-      ...placeholdersOf(text),
-      ...(isCapitalised ? ['#name'] : []),
-    ];
-    return { ...token, text, isCapitalised, keys };
-  });
+  withNumbersJoined(withoutHedges(withoutFillers(plainTokens(message, correctionsOf)))).map(
+    token => {
+      const text = toDigits(token.text);
+      const isCapitalised = isCapitalisedIn(message, token);
+      const keys = [
+        `=${text}`,
+        stemmer(text),
+        ...placeholdersOf(text),
+        ...(isCapitalised ? ['#name'] : []),
+      ];
+      return { ...token, text, isCapitalised, keys };
+    },
+  );

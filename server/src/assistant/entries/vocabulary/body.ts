@@ -11,9 +11,16 @@ const dischargeThatIs = (detail: string) => ({ topic: DISCHARGE, detail });
 
 export const DISCHARGE_WORDINGS = {
   discharge_dry: {
-    names: 'dry day',
+    names: `dry day`,
     lackOf: DISCHARGE,
-    pairs: [{ topic: `${DISCHARGE}, ${VULVA}`, detail: 'dry, dryness, dried up, drier' }],
+    pairs: [
+      { topic: `${DISCHARGE}, ${VULVA}`, detail: 'dry, dryness, dried up, drier' },
+      {
+        topic: 'mucus|cm|discharge check, check mucus|cm|discharge',
+        detail: 'dry, nothing there',
+        isOutcome: true,
+      },
+    ],
   },
   discharge_sticky: {
     pairs: [dischargeThatIs('sticky, tacky, pasty, =paste, gluey, glue, gummy, crumbly, gloopy')],
@@ -25,13 +32,13 @@ export const DISCHARGE_WORDINGS = {
     ],
   },
   discharge_watery: {
-    pairs: [dischargeThatIs('watery, water, runny, thin, wet, liquid, liquidy')],
+    pairs: [dischargeThatIs(`watery, water, runny, thin, wet, liquid, liquidy, like water`)],
   },
   discharge_egg_white: {
     names: 'ewcm, fertile mucus|cm|discharge, spinnbarkeit',
     pairs: [
       dischargeThatIs(`raw? egg white, eggwhite, raw egg, eggy, stretchy, stretch, slippery,
-        stringy, slimy, jelly, elastic`),
+        stringy, slimy, jelly, elastic, stretch between fingers, snotty, snot, gel`),
       { topic: 'stretchy, slippery', detail: 'raw? egg white, =clear' },
     ],
   },
@@ -40,7 +47,7 @@ export const DISCHARGE_WORDINGS = {
       dischargeThatIs(`unusual, weird, odd, strange, funny, funky, abnormal, different, =off, smell,
         smelly, stinky, stink, fishy, foul, odour, odor, green, greenish, yellow, yellowish,
         yellowy, grey, gray, greyish, grayish, cottage cheese, clumpy, chunky, lumpy, curd, frothy,
-        foamy, not look|smell? normal|right`),
+        foamy, not look|smell? normal|right, whiffy, pongy, rank, sour, discoloured, discolored`),
       { topic: VULVA, detail: 'fishy, smell, smelly, odour, odor' },
     ],
   },
@@ -50,7 +57,8 @@ export const BODY_WORDINGS = {
   dizziness: {
     names: `dizzy, lightheaded, lightheadedness, light headed|headedness, woozy, vertigo, head rush,
       ${FEEL} faint, nearly|almost fainted, nearly|almost passed|blacked out, off balance,
-      going|about to faint, going|about to pass out, see|saw stars, unsteady, swimmy`,
+      going|about to faint, going|about to pass out, see|saw stars, unsteady, swimmy, spinny,
+      swimmy headed, sea legs, funny turn`,
     feelings: 'giddy, wobbly, =faint',
     pairs: [
       {
@@ -62,7 +70,9 @@ export const BODY_WORDINGS = {
   hot_flashes: {
     names: `hot flash|flush|spell, =flushes, =flushing, wave|surge|rush|burst|flash|flush heat,
       sudden heat, heat surge|rush, overheating, ${KEEP} going|getting all? hot, came over all? hot,
-      suddenly ${GO}|got|get|${FEEL}? all? boiling|hot|roasting`,
+      suddenly ${GO}|got|get|${FEEL}? all? boiling|hot|roasting, power surge,
+      internal|inner furnace|thermostat|inferno, personal summer, tropical moment,
+      spontaneously combust`,
     feelings: '=flushed',
   },
   chills: {
@@ -72,7 +82,8 @@ export const BODY_WORDINGS = {
     feelings: '=freezing, =chilly, cold',
   },
   fever: {
-    names: `fever, feverish, febrile, burning up, run|ran|got|spiked|${HAVE} slight? temperature`,
+    names: `fever, feverish, febrile, burning up, run|ran|got|spiked|${HAVE} slight? temperature,
+      =running hot`,
     pairs: [
       { topic: 'temperature', detail: HIGH },
       { topic: 'temperature, thermometer', detail: '#fever', isOutcome: true },
@@ -93,7 +104,8 @@ export const BODY_WORDINGS = {
     ],
   },
   frequent_urination: {
-    names: 'urinary frequency, overactive|tiny|weak bladder, back and forth to toilet|loo|bathroom',
+    names: `urinary frequency, overactive|tiny|weak bladder, back and forth to toilet|loo|bathroom,
+      bladder size pea|walnut|thimble|peanut`,
     pairs: [
       {
         topic: `pee, =peed, wee, =weed, urinate, bladder, need|${HAVE} to pee|wee|urinate,
@@ -110,13 +122,16 @@ export const BODY_WORDINGS = {
   },
   high_libido: {
     names: `horny, hornier, frisky, randy, aroused, =turned on, ${CANNOT} keep hands off, lustful,
-      ${CANNOT} stop thinking about sex, want|crave sex, want to jump, in the mood for sex`,
+      ${CANNOT} stop thinking about sex, want|crave sex, want to jump, in the mood for sex, amorous,
+      lusty, libido has? woken|woke up, libido is back,
+      climb partner|husband|boyfriend|girlfriend|wife`,
     feelings: 'in the mood',
     pairs: [{ topic: 'libido, sex|sexual drive|desire|appetite', detail: HIGH }],
   },
   low_libido: {
-    names: `sex is last thing, not want to be touched, not want to have sex, off sex,
-      not ${FEEL} having? sex`,
+    names: `sex is last thing, i do? not want to be touched, not want to have sex, off sex,
+      not ${FEEL} having? sex, sex does|has|holds not|no|zero appeal|interest,
+      could not care less about sex, rather sleep|nap|read than have? sex, not fancy sex`,
     lackOf: `libido, sex|sexual drive|desire|appetite, want sex, in the mood, in the mood for sex,
       interest in sex|intimacy, desire for sex|intimacy`,
     pairs: [{ topic: 'libido, sex|sexual drive|desire|appetite, interest in sex', detail: LOW }],
@@ -124,7 +139,8 @@ export const BODY_WORDINGS = {
 } satisfies SymptomWordings;
 
 const SEX = `sex, intercourse, slept with|together, hook up, made love, did deed, we did it, shag,
-  =were|=got|=was intimate, got laid|busy, bd, baby dance, quickie`;
+  =were|=got|=was intimate, got laid|busy, bd, baby dance, quickie, got it on, slept with, bonk,
+  did the nasty, sexy time, lovemaking`;
 const BARRIER = 'condom|protection|contraception|rubber';
 const BROKEN_CONDOM = 'condom broke|split|ripped|tore|burst|slipped, condom came|fell off';
 const TEST = 'pregnancy? test, hpt, pee|=peed on stick, clearblue, clear blue, 1th response';
@@ -141,7 +157,8 @@ export const EVENT_WORDINGS = {
     ],
   },
   sex_unprotected: {
-    names: `unsafe sex, bareback, raw dog, ${BROKEN_CONDOM}`,
+    names: `unsafe sex, bareback, raw dog, ${BROKEN_CONDOM}, =did it without ${BARRIER},
+      =did it raw|unprotected`,
     pairs: [
       {
         topic: SEX,
@@ -167,7 +184,7 @@ export const EVENT_WORDINGS = {
     pairs: [
       {
         topic: TEST,
-        detail: '=positive, =pos, pregnant, 2|2th|double pink|blue? line, plus sign',
+        detail: '=positive, pregnant, 2|2th|double pink|blue? line, plus sign',
         isOutcome: true,
       },
     ],

@@ -2,14 +2,17 @@ import { STANCES } from './stances';
 import { anyOf, wordSet } from './wording';
 
 const PERSON = anyOf(
-  `sister, sis, brother, mum, mom, mother, mam, mummy, mommy, dad, father, parents, daughter, son,
+  `sister, sis, brother, mum, mother, dad, father, parents, daughter, son,
     kid, kids, child, children, baby, toddler, teen, teenager, niece, nephew, cousin, aunt, auntie,
     uncle, grandma, gran, granny, nan, grandmother, grandad, grandpa, wife, husband, hubby, partner,
     boyfriend, girlfriend, fiance, fiancee, ex, friend, friends, mate, buddy, pal, roommate,
     flatmate, housemate, roomie, coworker, colleague, boss, manager, neighbour, neighbor, classmate,
     teammate, teacher, coach, doctor, gp, nurse, patient, client, twin, family, dog, puppy, cat,
-    lady, kitten, student, students, girl, girls, woman, women, guy, people, everyone, everybody,
-    someone, somebody, eldest, youngest`,
+    lady, kitten, student, students, girl, girls, woman, women, guy, people, everyone,
+    someone, eldest, youngest, pupil, pupils, tutor, landlord, landlady, customer,
+    stranger, lad, bloke, man, boy, boys, granddaughter, grandson, stepmum, stepdaughter,
+    stepsister, sibling, sisters, daughters, colleagues, coworkers, mates, nana, missus, spouse,
+    hamster, rabbit, horse, character, heroine, therapist, midwife, lodger, team`,
 );
 
 /** Words that join clauses, or set something apart from the rest of one. */
@@ -17,7 +20,7 @@ const JOINTS = {
   and: 'and, plus, as well as, along with, and? then, and also',
   or: 'or, nor, /',
   but: `but, though, although, however, except, apart from, other than, besides, whereas, instead,
-    otherwise, anyway`,
+    otherwise, anyway, bar, aside from, save for`,
   because: 'because, bc, which, hence, so that',
   /** What follows has its own day: "sore from yesterday's run". */
   cause: `about, from, because|bc|cause of, due to, thanks to, ahead of, for my|our, re, regarding,
@@ -37,20 +40,26 @@ const SUBJECTS = {
   thirdPerson: `is, are, was, were, has, had, got, gets, feels, keeps, seem, seems, look, looks,
     sounds`,
   person: `me|best|little|big|older|younger|teenage? ${PERSON}, she, he, her, his, you, your, their,
-    co worker, # year old, little 1, they are all, next to me, other half`,
+    co worker, # year old, little 1, they are all, next to me, other half,
+    no 1 likes|wants|enjoys|needs|deserves, half|whole office|class|school|house`,
   theirs: 'her, his, their',
-  pronoun: 'it, they, them, that, this, these, those, there, everything, things, both',
+  pronoun: `it, they, them, that, this, these, those, there, everything, things, both, 1`,
 };
 
 const NEGATIONS = {
   negation: `no, not, never, without, zero, 0, neither, nor, none of, no longer, no more, free of,
     free from, instead of, rather than, skip, skipped, skipping, missed, forgot, forgotten,
     cancelled, canceled, avoided, bailed on, got? rid of, goodbye, bye bye?, far from, expected,
-    got over, am over, recovered from, nearly, almost, cured, ran|run|running out of`,
+    got over, am over, recovered from, nearly, almost, cured, ran|run|running out of, minus, sans,
+    short of, stopped short of, yet to, dodged, escaped, spared, swerved,
+    shook|shaken|slept|fought|staved|warded|fended|seen|saw off, headed off, banished, ditched,
+    beaten, clear of, anything but, opposite of, nowhere near, hardly call, last thing i need|want,
+    faked, faking, pretended to, farewell, good riddance to?, in place of,
+    stopped|quit|finished|done being, hardly ever`,
   /** Short of a denial, but enough for a lack: "barely any appetite". */
   scarcely: `barely, hardly, scarcely, struggling|struggled|struggle to|with, trouble, difficulty,
     hard|difficult|impossible|unable to, hard time, lack|lacking|loss of?, lost, losing, out of,
-    very little, problems, ages|forever|hours to, less`,
+    very little, problems, ages|forever|hours to, less, short|low on, devoid of`,
   /** Ends what comes straight after it: "stopped cramping". */
   ceased: 'stopped, done, finished, quit',
   gone: `gone away?, went away, go|going away, stopped, stop, stopping, passed, eased off|up?,
@@ -59,11 +68,17 @@ const NEGATIONS = {
     none, nope, no more, free, fine, over, finished, done, not anymore, not any more, at bay,
     absent, nil, nada, zilch, zero, nowhere, buggered|cleared|backed off, packed it in, sorted,
     never|not came|come|arrived|arrive|happened|happen|hit|materialised|materialized|returned back?,
-    never|not turned|turn|showed|show|shown up?, not issue|problem`,
+    never|not turned|turn|showed|show|shown up?, not issue|problem, packed up and left?,
+    has|have left, left me alone, upped and left, moved on, done runner|bunk, thing of past,
+    is|are history, behind me, deflated, melted|ebbed|slipped|faded|drained away, evaporated,
+    dissipated, abated, receded, fizzled|petered out, blown|blew over, run|ran it is course,
+    run|ran their course, given|gave up, took|taken hike, took|taken day off, called it quits|day,
+    no show, stayed|staying|kept away, never|not materialise|materialize|appeared|appear, retreated,
+    ceased, departed, shifted, jogged on, distant memory, quit`,
 };
 
 const DEGREES = {
-  mild: `a? little|wee|tiny? bit, a? little|tad, slightly, slight, mild, mildly, kinda, sorta,
+  mild: `a? little|wee|tiny? bit, a? little|tad, slightly, slight, mild, mildly,
     kind|sort of, somewhat, a wee|touch, lowkey, low key`,
   strong: `so, very, really, super, extremely, incredibly, totally, completely, absolutely, mega,
     hella, insanely, seriously, majorly, massively, beyond, utterly, ridiculously, too, such, af,
@@ -71,7 +86,7 @@ const DEGREES = {
     freaking, damn, highly, as hell|anything|fuck, much`,
 };
 
-const CHATTER = `please, thanks, thank you, ok, okay, yeah, yes, yep, oh, hi, hey, hello,
+const CHATTER = `please, thanks, thank you, okay, yeah, yes, yep, oh, hi, hey, hello,
   good morning|night, well, right, alright, ugh, omg, lol, lmao, haha, tbh, ngl, btw, fyi, wow, yay,
   phew, sadly, unfortunately, thankfully, thank god|goodness, at last, to be honest|fair, over here,
   you know, so you know, kindly, cheers, ta, hiya`;
@@ -85,7 +100,13 @@ const TURNS_OF_PHRASE = `not going to lie, do not know why, not sure why, no ide
   nothing but|helps|works, need help with, let me see|think, what else, what is it called,
   what is word, what do you call it, how to say, how do you|i say, what was it,
   what happened is|was, what i, why i, everything makes me, will not lie, what was i saying,
-  what was i going to say, would say`;
+  what was i going to say, would say, let us see, i suppose|guess|reckon, i do not know,
+  could|can not be|feel more, could|can not have? been|felt more, i would say, would you believe,
+  do not get me wrong, not to mention, if anything, if i am honest, if that makes sense,
+  if you can|could|would, if you do not mind, what can i say, would not you know, you guessed it,
+  not half, no surprise|doubt|question|kidding|lie|cap, believe it or not, for what it is worth,
+  to say least, needless to say, guess who has|is|got|woke, boy|man|god am i, not without,
+  only thing, how do|shall|can i put this|it, where do i start|begin`;
 
 /** Words that carry nothing to log. */
 const SMALL_WORDS = {
@@ -96,8 +117,10 @@ const SMALL_WORDS = {
     seems, look, looks, looking, looked, take, took, taken, taking, use, used, noticed, noticing,
     notice, experiencing, experienced, experience, manage|managed to?, finish, complete,
     end|ended up, make, makes, making, made, eat, ate, eaten, seen, see, dealing|suffering with,
-    gone|went from`,
-  preposition: 'in, on, of, to, for, with, by, around, into, over, across, near, through, under',
+    gone|went from, battling, nursing, fighting, sporting, rocking, plagued|saddled with,
+    spent day|morning|afternoon|evening, needed`,
+  preposition: `in, on, of, to, for, with, by, around, into, over, across, near, through, under,
+    opposite, beside, towards`,
   filler: `${CHATTER}, ${TURNS_OF_PHRASE}, a, an, the, my, our, some, any, another, more, all,
     quite, pretty, rather, fairly, real, even, ever, actually, honestly, literally, basically,
     definitely, officially, finally, already, yet, also, mostly, mainly, probably, maybe, suddenly,
@@ -108,7 +131,10 @@ const SMALL_WORDS = {
     all|most day|morning|afternoon|evening|week long?, at times, out of nowhere|blue, a lot,
     like crazy|mad, after|before|at|during|since|until|by breakfast|lunch|dinner|supper, on and off,
     inside, overall, in total, have|got to say|admit, must say|admit,
-    it|thing|problem|news is it|this|that, total, up, out, off, 1? single, 1 bit, whatsoever`,
+    it|thing|problem|news is it|this|that, total, up, out, off, 1? single, 1 bit, whatsoever,
+    ounce|shred|scrap|iota|jot|smidge|smidgen|whiff|hint|bout|touch|case|spell of, lineup, line up,
+    menu, tally, rundown, roundup, verdict, status, update, theme, vibe, main? complaint|complaints,
+    symptom, symptoms, in tow, to boot, galore, to report, asf, fr, innit`,
   woke: 'woke|woken up?',
   satOrSun: 'sat, sun',
   article: 'a, an, the, my',

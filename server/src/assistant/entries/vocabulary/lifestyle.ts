@@ -4,21 +4,32 @@ import { FOOD } from './food';
 import { wordSet, type Wording } from './wording';
 
 export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
-  Walk: { names: 'dog|power? walk, stroll, hike, ramble, trek, hillwalk, bushwalk, took dog out' },
-  Run: { names: 'run, ran, jog, sprint, treadmill, parkrun, 5|10 k, marathon' },
+  Walk: {
+    names: `dog|power? walk, stroll, hike, ramble, trek, hillwalk, bushwalk, took dog out,
+    =wandered, wander, amble, =marched, hoofed it, on foot, walkies`,
+  },
+  Run: {
+    names: `run, ran, jog, sprint, treadmill, parkrun, 5|10 k, marathon, pound pavement,
+    trail run, couch to 5 k, =intervals`,
+  },
   Yoga: {
     names: 'yoga flow?, pilates, vinyasa flow?, stretch, barre, tai chi, =mobility, =reformer',
   },
   Strength: {
     names: `=weights, =lifted, =lifting, weightlifting, strength|weight|resistance training|session,
       strength, crossfit, squat, deadlift, kettlebell, dumbbell, leg|arm day, calisthenics,
-      body pump, push|sit|press =ups, core`,
+      body pump, push|sit|press =ups, core, pump iron, bench press, =lunges, =planks, barbell,
+      powerlifting, bodyweight, =pullups, =pushups`,
   },
   Cycling: {
     names: `=cycled, =cycling, bike, bicycle, spin|spinning class|session, =spin, peloton, rode,
-      for|on a =cycle`,
+      for|on a =cycle, pedal, =pedalled, =pedalling, mountain bike, in saddle, turbo trainer,
+      zwift`,
   },
-  Swim: { names: 'swim, swam, swum, =laps, =lengths, aqua aerobics|fit, in pool' },
+  Swim: {
+    names: `swim, swam, swum, =laps, =lengths, aqua aerobics|fit, in pool, breaststroke,
+    backstroke, front crawl, snorkel`,
+  },
   Dance: { names: 'dance, zumba, ballet, salsa, hip hop' },
   Sport: {
     names: `sport, football, soccer, footy, netball, basketball, volleyball, tennis, badminton,
@@ -27,12 +38,15 @@ export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
       gymnastics, skate, ski, snowboard, surf, kayak, paddleboard, cheerleading, =athletics,
       frisbee, trampoline, horse|horseback riding, camogie, handball, dodgeball, rounders, =fencing,
       wrestling, canoe, rollerblade, skateboard, water polo, =sparring, mma, bjj, boxercise,
-      track|cheer practice, cross country`,
+      track|cheer practice, cross country, shot|shoot hoops, kickabout, 5 side, table tennis,
+      ping pong, archery, futsal, kabaddi, roller derby, capoeira`,
   },
   Workout: {
     names: `workout, work out, exercise, gym, gymmed, did =skipping, cardio, hiit, =circuits,
       circuit training, bootcamp, boot camp, aerobics, elliptical, cross trainer, stairmaster,
-      =rowing, =rowed, rower, =training, =trained, jump|skipping rope, =fitness, pe, tabata`,
+      =rowing, =rowed, rower, =training, =trained, jump|skipping rope, =fitness, pe, tabata,
+      =burpees, jumping jacks, hula hoop, stair climber, step class, erg, hyrox, f 45, orangetheory,
+      sweat session`,
   },
 };
 
@@ -49,7 +63,8 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
       {
         topic: PILL,
         detail: `${TAKE}, =had, popped, swallowed, remembered, done, log, add, mark, record, tick,
-          check`,
+          check, down hatch, downed, necked, knocked back, gulped, sorted, ticked|checked off,
+          in system`,
       },
     ],
   },
@@ -116,7 +131,10 @@ export const MEAL_WORDING: Wording = {
     { topic: MEAL, detail: `${FOOD}, :` },
     { topic: '=made, =cooked, =ordered', detail: FOOD },
     {
-      topic: '=had, =having, =eating, grabbed, finished, devoured, demolished, scoffed, log, add',
+      topic: `=had, =having, =eating, grabbed, finished, devoured, demolished, scoffed, log, add,
+        =polished off, =wolfed down?, =tucked into, =nibbled, =treated myself to, =smashed,
+        =inhaled, =gobbled, =scarfed down?, =munched, =feasted|=dined on, =enjoyed, =shared,
+        =whipped|=rustled up, =chowed down on?`,
       detail: `${FOOD}, ${MEAL}`,
     },
   ],
@@ -130,14 +148,21 @@ export const TRAVEL_WORDING: Wording = {
     drove|=driving up|down|across, drove|=driving for? # hours,
     # hours drive|train|bus|coach|journey, drove|=driving to #name, arrived in #name,
     in #name for work|weekend|week|conference,
-    ${GET}|came? back|home from #name|holiday|vacation|trip`,
+    ${GET}|came? back|home from #name|holiday|vacation|trip, =touched down in|at,
+    =jetted|=jetting off?, =boarded plane|flight|train|ferry, =got into|to #name, =sailed to,
+    on sleeper|cruise, crossed border, living out suitcase, checked into hotel, made it to #name`,
 };
 
 export const STRESS_WORDING: Wording = {
   names: `stress, stressy, =overwhelmed, =overwhelming me, frazzled,
     under lot|much|loads|huge? pressure, so much pressure, =swamped, burnt|burned out, burnout,
     at wits|wit end, end tether|rope, stretched thin, overworked, tearing|pulling hair out,
-    =pressured, drowning in work|deadlines|homework`,
+    =pressured, drowning in work|deadlines|homework,
+    under ton|tons|heap|heaps|pile|load|massive|serious|immense|crazy|enormous|intense pressure,
+    up to eyeballs|eyes|neck|ears, piling on pressure, snowed under, breaking point,
+    much|lot|loads on plate, pressure is? getting to me, pressure is on|mounting|building,
+    feeling pressure|strain, under cosh|gun|strain, run|rushed off feet, spread thin,
+    spinning plates, at limit, head is? above water`,
 };
 
 export const HIGH_STRESS_WORDS = wordSet(`high, roof, max, extreme, major, huge, lot, loads, much,

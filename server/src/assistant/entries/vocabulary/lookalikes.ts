@@ -1,7 +1,7 @@
 import { BE, COME, GET, GO } from './common';
 import { EXERCISE_WORDINGS } from './lifestyle';
 import { HURTS, PAINKILLER } from './pain';
-import type { Wording } from './wording';
+import { wordSet, type Wording } from './wording';
 
 const EXERCISES = Object.values(EXERCISE_WORDINGS)
   .map(({ names }) => names)
@@ -12,7 +12,8 @@ const NOT_A_PERIOD = `so much for, over #? day|week|month late|overdue, day|days
   trial|free|grace|notice|exam|waiting|class|lunch|study|#th|probation|cooling period,
   period drama|piece, period of, period pants|underwear|tracker|app|product|cup|supplies,
   next period, cash|work|traffic flow, flew|flying|flown by|through,
-  =spotted a|an|the|my|him|her|them|it, the #th time|thing|1|half|week`;
+  =spotted a|an|the|my|him|her|them|it, the #th time|thing|1|half|week,
+  the #th to know|say|admit|arrive|hear|leave|go`;
 
 const NOT_A_MOOD = `happy birthday|anniversary|holidays|christmas|easter,
   happy hours|meal|to|with|ending, happy for you|her|him|them, happy new year,
@@ -20,7 +21,10 @@ const NOT_A_MOOD = `happy birthday|anniversary|holidays|christmas|easter,
   sad to|film|movie|song|news|story|book|ending, that is sad, confident that, time|case sensitive,
   sensitive skin|teeth|topic|subject|data|information, sensitive to, light|sound|noise sensitivity,
   for crying out loud, anxious to, cry|cried laughing, cry|cried with laughter,
-  =be happy|calm|confident`;
+  =be happy|calm|confident, sad but true, calm before storm, happy medium|accident|coincidence,
+  crying shame, far cry, cry wolf, all the rage, road rage, bored to tears, tears of laughter,
+  on the edge of, =sat|=sit|=sitting|=got|=get|=lay|=lie|=bent|=knelt =down, =tried to|it|on|out,
+  to|not|never =drive`;
 
 const NOT_AN_ACTIVITY = `stopped|quit =taking pill, flight|trip got|was|is? cancelled|canceled,
   run|ran late|errand|into|behind|low|bath|meeting, run|ran # minutes|hours late|behind,
@@ -29,7 +33,10 @@ const NOT_AN_ACTIVITY = `stopped|quit =taking pill, flight|trip got|was|is? canc
   it|that|things|everything worked out, time flew, travel mug|size|agent|insurance,
   stress ball|test|fracture, iron|vitamin|sleeping|allergy|magnesium pill|tablet,
   covid|blood|driving|maths|math|strep|flu|sti|std|ovulation|lh|opk|urine|smear|drug|eye test,
-  test =positive|negative for, love|hate|enjoy|miss =travelling|=traveling|=flying`;
+  test =positive|negative for, love|hate|enjoy|miss =travelling|=traveling|=flying,
+  it|meeting|nose|film|lecture|show|tap|engine =ran, gym|pool was|is closed|shut|full|busy,
+  drove|drive|took|take|dropped|picked son|daughter|kids|him|her|them up|off? to|at|from football|soccer|swimming|ballet|dance|gymnastics|training,
+  itching to go on holiday|vacation`;
 
 const NOT_A_SYMPTOM = `=tired|sick of, sick and tired of?, sick day|leave|note, off|in|=am sick,
   =sleep tight, hunger games, pain in the neck|ass|arse|butt|bum|backside, what a pain|headache,
@@ -38,7 +45,14 @@ const NOT_A_SYMPTOM = `=tired|sick of, sick and tired of?, sick day|leave|note, 
   hungry for success|knowledge|adventure, itch to, dream job|house|come, ${BE}|${COME}|${GO} =back,
   ${GET} =back from|home|to|in|into, =back home, =back to work|school|normal,
   =head out|home|off|to|over, =heads up, parking|blind|sweet|soft|hot|good spot,
-  slept in bed|car|tent|hotel|room|spare, a cold, sleepover`;
+  slept in bed|car|tent|hotel|room|spare, a cold, sleepover,
+  hungry for change|more|power|win|answers|revenge|news,
+  exam|festival|gold|final|playoff|saturday night? fever,
+  train|plane|bird|celeb|celebrity|talent =spotting, knack|eye|talent for =spotting,
+  good at =spotting, foggy morning|day? out|outside, verbal diarrhea|diarrhoea, itchy feet to,
+  starved|starving of|for attention|affection, logistical|admin|paperwork headache|nightmare,
+  on =gas, =gas hob|boiler|engineer|meter|fire|heating|oven,
+  to loo|toilet|bathroom to check|look|cry|change|hide`;
 
 /** Wording that holds a word of some entry and means none. Being longer or nearer, it wins. */
 export const LOOKALIKES: Wording = {
@@ -49,7 +63,7 @@ export const LOOKALIKES: Wording = {
       detail: 'for breakfast|lunch|dinner',
     },
     {
-      topic: `buy, bought, need, want, out of, pack, find, stock up, pick up, allergic, order,
+      topic: `buy, bought, =need, =needs, want, out of, pack, find, stock up, pick up, allergic, order,
         price`,
       detail: PAINKILLER,
     },
@@ -65,3 +79,13 @@ export const LOOKALIKES: Wording = {
     { topic: 'throat, eye, nose, ear, jumper, sweater', detail: 'itch, itchy' },
   ],
 };
+
+/** A symptom straight before one of these describes it, and not the user. */
+export const THINGS = wordSet(`software, code, laptop, computer, printer, wifi, website, budget,
+  economy, market, prices, plot, script, ending, film, films, movie, movies, song, songs, music,
+  playlist, novel, poem, story, joke, jokes, cliche, excuse, argument, weather, sky, sea, waters,
+  road, roads, heights, typos, mistakes, errors, bargains, birds, talent, tag, button, icon, option,
+  category, label, emoji, setting, settings, screen, tab, feature, clinic, specialist, awareness,
+  sufferer, sufferers, cream, gel, wash, shampoo, products, brand, advert, adverts, ad, ads,
+  wallpaper, decor, furniture, colours, colors, crowd, customer, customers, email, emails, letter,
+  voicemail, mob`);

@@ -9,10 +9,12 @@ const AGONY = 'killing me?, =kills, agony, murder, murdering me';
 
 export const HURTS = `${PAIN}, ${AGONY}, tender, throb, twinge, stab, stabby, pang, discomfort,
   ouch, =ow, playing|acting up, giving me grief|trouble|hell|gyp|jip|bother, bothering|troubling me,
-  in bits, screaming, niggle, on fire`;
+  in bits, screaming, niggle, on fire, grumble, complain, protest, gripe, nag, smarting, sting,
+  crick, flaring up?, having go, not happy, giving out, shouting|yelling at me, gnaw, owie, ouchy,
+  hurty, =wrecked, in pieces|tatters|ribbons`;
 
 const HEADACHE = 'headache, headachy, headachey';
-const MIGRAINE = 'migraine headache|attack?';
+const MIGRAINE = `migraine headache|attack?, migrainey, migrainous`;
 const CRAMPS = `=cramp, =cramps, =cramping, crampy, =got? period|menstrual|pms pain|ache|cramp,
   cramp|crampy pain, dysmenorrhea, dysmenorrhoea, stomachache, tummyache, bellyache`;
 const BACKACHE = `backache, ${BE} =back pain|ache, lumbago, sciatica`;
@@ -38,7 +40,10 @@ export const PAIN_WORDINGS = {
       {
         topic: 'uterus, womb, uterine',
         detail: `${HURTS}, spasm, squeeze, twist, clench, contract, wring, wrung, angry, attack,
-          punch, kill, rip, riot, hate, revolt, war, tantrum, claw, knot, vice, escape, fist`,
+          punch, kill, rip, riot, hate, revolt, war, tantrum, claw, knot, vice, escape, fist,
+          throw|threw fit|strop|wobbly, somersault, backflip, gymnastics, rebel, mutiny, rampage,
+          revenge, violence, torture, fight, kick, chew, eat itself, wrestle, rage, furious, grind,
+          mangle`,
       },
     ],
   },
@@ -46,16 +51,18 @@ export const PAIN_WORDINGS = {
     names: HEADACHE,
     pairs: [
       {
-        topic: '=head, temple, skull, forehead, behind left|right? eye',
+        topic: `=head, temple, skull, forehead, behind left|right? eye, noggin, bonce, cranium`,
         detail: `${HURTS}, pound, split, bang, thump, pressure, explode, burst, hammer, pulse, vice,
           vise, squeeze, crush, tight band, tension, going|about to explode|burst|split, drill,
-          jackhammer`,
+          jackhammer, clamp, drum, band round|around|across, thud, thunder, cracking open, axe,
+          ice pick, marching band`,
       },
     ],
   },
   migraine: { names: MIGRAINE, feelings: '=migrate' },
   back_pain: {
-    names: `${BACKACHE}, bad back, =back is|was bad|awful|terrible, put|threw|did back out|in`,
+    names: `${BACKACHE}, bad back, =back is|was bad|awful|terrible, put|threw|did back out|in,
+      done|=thrown back in|out, =back has? gone|went out, dodgy|gammy back`,
     pairs: [
       {
         topic: 'lower|low|upper|mid? =back, spine, lumbar, tailbone, sacrum, =back muscle',
@@ -66,7 +73,11 @@ export const PAIN_WORDINGS = {
   tender_breasts: {
     names: 'mastalgia',
     pairs: [
-      { topic: `${BREASTS}, bra`, detail: `${HURTS}, sensitive, bruised, swollen, heavy` },
+      {
+        topic: `${BREASTS}, bra`,
+        detail: `${HURTS}, sensitive, bruised, swollen, heavy, raw,
+        bruise, ${CANNOT} bear|stand|take hug|touch|bra, like rocks|boulders`,
+      },
       { topic: 'chest', detail: 'tender, sore, sensitive' },
     ],
   },
@@ -94,12 +105,13 @@ export const PAIN_WORDINGS = {
     pairs: [
       {
         topic: 'joint, joint in body, knee, hip, wrist, ankle, elbow, knuckle, finger',
-        detail: `${HURTS}, stiff, creaky, creak`,
+        detail: `${HURTS}, stiff, creaky, creak, rusty, grind, seize up`,
       },
     ],
   },
   muscle_aches: {
-    names: 'myalgia, doms, bodyache, aches and pains, charley horse, everything hurts|aches',
+    names: `myalgia, doms, bodyache, aches and pains, charley horse, everything hurts|aches,
+      stiff as board|plank, stiff all over`,
     feelings: 'achy, =aching, sore, =aches',
     pairs: [
       {

@@ -22,17 +22,20 @@ export const DIARY_SHORTHAND = bySpelling({
 export const BEFORE_NAME = wordSet('to, in, from');
 export const AFTER_NAME = wordSet('has, had, got, gets, feels, said, says, took, ran, threw');
 
+/** "On the left side" is a place, where "on the heavy side" is a hedge. */
+export const REAL_SIDES = wordSet('left, right, other, same, one, safe, bright, plus');
+
 export const HESITATIONS = wordSet('um, umm, uh, uhh, uhm, er, erm, em, ehm, och, hmm, mm, ah, eh');
 
 /** Fillers only when a comma follows. */
 export const SPOKEN_ASIDES = wordSet(`like, you know, kind of, sort of, basically, literally,
-  honestly, really, very, just`);
+  honestly, really, very, just, i guess, i suppose`);
 
 /** May stand inside any phrase without changing it. */
-export const PADDING = `a, an, the, my, some, any, this, that, these, those, so, very,
-  really, real, super, quite, pretty, rather, bit, little, kinda, sorta, kind, sort, of, just,
-  totally, completely, absolutely, literally, actually, honestly, seriously, extremely, incredibly,
-  slightly, properly, proper, fairly, such, even, still, also, finally, already, definitely,
-  officially, basically, constantly, suddenly, mega, hella, like, fucking, freaking, damn, way,
-  extra, weirdly, unusually, surprisingly, ridiculously, ever, kindly, please, maybe, quickly,
-  bloody, fierce, lowkey, awfully, tad`;
+export const PADDING = `a, an, the, my, some, any, this, that, these, those, so, very, really, real,
+  super, quite, pretty, rather, bit, little, kind, sort, of, just, totally, completely, absolutely,
+  literally, actually, honestly, seriously, extremely, incredibly, slightly, properly, proper,
+  fairly, such, even, still, also, finally, already, definitely, officially, basically, constantly,
+  suddenly, mega, hella, like, fucking, freaking, damn, way, extra, weirdly, unusually,
+  surprisingly, ridiculously, ever, kindly, please, maybe, quickly, bloody, fierce, lowkey, awfully,
+  tad, right`;

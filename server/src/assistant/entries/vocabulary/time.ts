@@ -40,7 +40,11 @@ export const DAY_PHRASES = {
   longAgo: `last week|month|year|cycle|time|summer|winter|spring|autumn|fall|christmas,
     weeks|month|months|year|years|ages|while ago|back, in ${MONTH}|#year,
     as teen|teenager|kid|child, when i was #|younger|little|pregnant, in the past,
-    the other day|week, growing up, the day|night before|after period`,
+    the other day|week, growing up, the day|night before|after period,
+    in teens|twenties|thirties|youth|childhood|lockdown,
+    back in|at uni|university|college|school|day, back then|when, during puberty|lockdown|pregnancy,
+    in high|secondary|primary school, decade|decades ago, once upon time, at age #, as girl|student,
+    last term|semester`,
 };
 
 export const DURATION_PHRASES = {
