@@ -11,6 +11,10 @@ export const chat = {
     message: 'Ask about your cycle, or log your day: “cramps today, walked for 20 minutes”.',
     asWritten: 'Messages are sent as you write them.',
   },
+  downloading: {
+    title: 'Getting your history',
+    message: 'Answers will be personal as soon as it arrives.',
+  },
   youSaid: 'You said: {{text}}',
   answering: 'The assistant is answering',
   noAnswer: "Couldn't get an answer.",

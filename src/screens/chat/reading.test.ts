@@ -2,9 +2,10 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { ESTIMATE_REMINDER, findArticle } from '@tidewren/core';
 import { range } from 'es-toolkit/math';
 import { Dimensions } from 'react-native';
-import { aReply, openChat, say } from '../../../dev/testing/chatScreen';
+import { aReply, holdReplies, openChat, say } from '../../../dev/testing/chatScreen';
 import { aMessage, aPeriod } from '../../../dev/testing/factories';
 import { tap, type } from '../../../dev/testing/gestures';
+import { aPhone } from '../../../dev/testing/renderApp';
 
 const cramps = findArticle('cramps');
 
@@ -33,6 +34,13 @@ describe('Chat', () => {
   it('does not name ovulation to someone who hides the fertile window', async () => {
     await openChat({ periods: [aPeriod('2027-03-08')], profile: { hideFertileWindow: true } });
     expect(await screen.findByText('Day 15 · mid-cycle (estimate)')).toBeOnTheScreen();
+  });
+
+  it('holds the insight back until the history has arrived', async () => {
+    const phone = aPhone();
+    holdReplies('/sync', phone);
+    await openChat({ periods: [aPeriod('2027-03-01')] }, phone);
+    expect(screen.getByText(/personal as soon as it arrives/)).toBeOnTheScreen();
   });
 
   it('asks a suggested question, and stops suggesting it', async () => {

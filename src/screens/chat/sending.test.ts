@@ -148,6 +148,12 @@ describe('an emergency', () => {
     expect(bodiesSentTo('/chat', phone)).toEqual([]);
   });
 
+  it('is not followed by suggested questions', async () => {
+    await openChat();
+    await say('I have chest pain');
+    expect(screen.queryByLabelText('What is PMS?')).not.toBeOnTheScreen();
+  });
+
   it('is answered even in a message that is too long to send', async () => {
     await openChat();
     await say(`${'It has been a long week. '.repeat(100)} I want to hurt myself`);

@@ -67,7 +67,8 @@ function Offline() {
 const useStyles = themedStyles(colors => ({
   banner: { marginHorizontal: SPACE.lg, borderRadius: RADIUS.control },
   disclaimer: {
-    paddingHorizontal: SPACE.md,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.xs,
     paddingVertical: SPACE.sm,
     backgroundColor: colors.inset,
   },

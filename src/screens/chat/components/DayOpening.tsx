@@ -1,8 +1,10 @@
 import { phaseInsight, type Day } from '@tidewren/core';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Stack, Text } from '../../../components/ui';
+import { Icon, Notice, Row, Stack, Text } from '../../../components/ui';
+import { useSync } from '../../../hooks/useAccount';
 import { useDates } from '../../../hooks/useDates';
 import { useOverview } from '../../../hooks/useOverview';
 import { useToday } from '../../../hooks/useStores';
@@ -28,7 +30,12 @@ export function DayOpening({ day }: { day: Day }) {
 
 /** It can rest on Apple Health data, so it is never stored as a message, synced or sent. */
 function Insight() {
+  const { t } = useTranslation(undefined, { keyPrefix: 'chat.downloading' });
+  const hasPulled = useSync(sync => sync.hasPulled);
   const { title, text, articleId } = phaseInsight(useOverview());
+  if (!hasPulled) {
+    return <Notice glyph={CloudDownload} title={t('title')} message={t('message')} />;
+  }
   return (
     <Reply
       text={text}

@@ -25,8 +25,9 @@ export function Suggestions({ messages, disabled, onAsk }: Props) {
   const questions = suggestedQuestions(buildChatContext(overview)).filter(
     question => !saidToday.some(({ text }) => text === question),
   );
-  const followsEmergency = saidToday.at(-1)?.emergencyKind !== undefined;
-  if (questions.length === 0 || followsEmergency) {
+  const last = saidToday.at(-1);
+  const wouldDistract = last?.emergencyKind !== undefined || last?.proposalState === 'pending';
+  if (questions.length === 0 || wouldDistract) {
     return null;
   }
 
