@@ -129,6 +129,7 @@ const WRITTEN_AS: Record<string, string> = {
   what: 'wat wot wut',
   when: 'wen',
   with: 'w w/ wiv wit',
+  wits: "wit's",
   without: 'w/o',
   would: 'wud wld',
   years: 'yr yrs',

@@ -1,11 +1,11 @@
 import { LIMITS } from '@tidewren/core';
 import { tenseOf, type Clause } from './clauses';
 import { byPlace, type Mention } from './mentions';
+import { hasAnObject } from './otherSenses';
 import {
   has,
   is,
   isContent,
-  isUnknown,
   numbersOf,
   REACH,
   says,
@@ -79,21 +79,14 @@ function activityOf(terms: Term[], duration: Term, activities: Mention[]): Menti
 }
 
 /** With no duration it takes "went for a run" or a bare "yoga today", not "dizzy after yoga". */
-function isReportedAsDone(terms: Term[], { anchor, clause }: Mention): boolean {
+function isReportedAsDone(terms: Term[], activity: Mention): boolean {
+  const { anchor, clause } = activity;
   const piece = pieceAround(terms, anchor);
   const lead = piece.filter(term => term.index < anchor.index);
   const isBare = piece.every(term => term === anchor || !isContent(term)) && !tenseOf(clause);
   const isDone = tenseOf(clause) === 'past' || says(lead, 'been', 'done');
-  // "running a hotel"
-  const hasOtherObject =
-    terms[anchor.index + 1]?.text === 'a' &&
-    isUnknown(terms[anchor.index + 2]) &&
-    !says(piece, 'mile', 'kilometre', 'kilometer', 'lap', 'trail', 'race');
-  return (
-    !hasOtherObject &&
-    !has(lead, 'cause', 'setting', 'scarcely') &&
-    (isDone || isBare || has(lead, 'request'))
-  );
+  const isTold = isDone || isBare || has(lead, 'request');
+  return isTold && !has(lead, 'cause', 'setting', 'scarcely') && !hasAnObject(activity);
 }
 
 /** "swam some laps" is one swim. */

@@ -41,6 +41,8 @@ it.each([
   'the movie was so sad',
   'the baby threw up on me',
   'bloated software',
+  'I exhausted my savings',
+  'I lifted the lid',
 ])('proposes nothing about another subject: %s', message => {
   expect(read(message)).toEqual([]);
 });

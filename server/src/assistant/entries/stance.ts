@@ -1,9 +1,9 @@
 import { headOf, startsSentence, tenseOf, type Clause } from './clauses';
 import type { Mention } from './mentions';
+import { hasOtherSense } from './otherSenses';
 import { hasOtherSubject, keepsSubject } from './subject';
-import { has, is, says, termsAfter, termsBefore } from './terms';
+import { has, is, says, termsBefore } from './terms';
 import { ROUTINE_VERBS } from './vocabulary/grammar';
-import { THINGS } from './vocabulary/lookalikes';
 
 /** How a clause is meant. Only a report of the user's own day holds entries. */
 type Stance = 'report' | 'question' | 'hypothetical' | 'plan' | 'generality' | 'otherPerson';
@@ -122,11 +122,6 @@ function isSubjectMatter({ clause, terms }: Mention): boolean {
   return lead?.text === 'about';
 }
 
-/** "bloated software", "spotting typos" */
-const describesAThing = ({ clause, anchor, meaning }: Mention) =>
-  ['symptom', 'flow'].includes(meaning.kind) &&
-  THINGS.has(termsAfter(clause.terms, anchor)[0]?.text ?? '');
-
 /** The mentions in which users tell of their own day. */
 export function ownReports(clauses: Clause[], mentions: Mention[]): Mention[] {
   const reported = new Set(reportsAmong(clauses).flatMap(clause => clause.terms));
@@ -134,7 +129,7 @@ export function ownReports(clauses: Clause[], mentions: Mention[]): Mention[] {
     mention =>
       !mention.isDenied &&
       !isSubjectMatter(mention) &&
-      !describesAThing(mention) &&
+      !hasOtherSense(mention) &&
       mention.terms.every(term => reported.has(term)),
   );
 }

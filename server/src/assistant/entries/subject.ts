@@ -32,7 +32,9 @@ function isAboutAThing({ terms }: Clause): boolean {
 function isDoneByAnother({ terms }: Clause): boolean {
   const [first, ...rest] = terms.filter(term => !is(term, 'day'));
   const [subject, verb] = is(first, 'article') ? rest : [first, ...rest];
-  if (!isUnknown(subject) || !verb || !PAST_VERBS.has(verb.words[0]?.text ?? '')) {
+  const action = verb?.words[0]?.text ?? '';
+  const isPast = PAST_VERBS.has(action) || (first?.text === 'the' && action.endsWith('ed'));
+  if (!isUnknown(subject) || !verb || !isPast) {
     return false;
   }
   // "Work was stressful" is still about the user.

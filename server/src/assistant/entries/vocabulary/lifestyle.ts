@@ -51,7 +51,7 @@ export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
 };
 
 const PILL = `mini|combined|contraceptive? pill, birth control pill?, contraceptive, contraception,
-  bcp, ocp, minipill, microgynon, rigevidon, yasmin, yaz, cerazette, cerelle, desogestrel`;
+  minipill, microgynon, rigevidon, yasmin, yaz, cerazette, cerelle, desogestrel`;
 const RENEWED = `change, new, fresh, replace, swap, switch, put, apply, insert, =fitted, =placed,
   stuck, ${GET}, ${HAVE}, log, add`;
 
@@ -156,8 +156,8 @@ export const TRAVEL_WORDING: Wording = {
 export const STRESS_WORDING: Wording = {
   names: `stress, stressy, =overwhelmed, =overwhelming me, frazzled,
     under lot|much|loads|huge? pressure, so much pressure, =swamped, burnt|burned out, burnout,
-    at wits|wit end, end tether|rope, stretched thin, overworked, tearing|pulling hair out,
-    =pressured, drowning in work|deadlines|homework,
+    at wits end, end tether|rope, stretched thin, overworked, tearing|pulling hair out, =pressured,
+    drowning in work|deadlines|homework,
     under ton|tons|heap|heaps|pile|load|massive|serious|immense|crazy|enormous|intense pressure,
     up to eyeballs|eyes|neck|ears, piling on pressure, snowed under, breaking point,
     much|lot|loads on plate, pressure is? getting to me, pressure is on|mounting|building,

@@ -24,7 +24,7 @@ const NOT_A_MOOD = `happy birthday|anniversary|holidays|christmas|easter,
   =be happy|calm|confident, sad but true, calm before storm, happy medium|accident|coincidence,
   crying shame, far cry, cry wolf, all the rage, road rage, bored to tears, tears of laughter,
   on the edge of, =sat|=sit|=sitting|=got|=get|=lay|=lie|=bent|=knelt =down, =tried to|it|on|out,
-  to|not|never =drive`;
+  to|not|never =drive, confident it|he|she|they|we, =dream is to`;
 
 const NOT_AN_ACTIVITY = `stopped|quit =taking pill, flight|trip got|was|is? cancelled|canceled,
   run|ran late|errand|into|behind|low|bath|meeting, run|ran # minutes|hours late|behind,
@@ -36,7 +36,8 @@ const NOT_AN_ACTIVITY = `stopped|quit =taking pill, flight|trip got|was|is? canc
   test =positive|negative for, love|hate|enjoy|miss =travelling|=traveling|=flying,
   it|meeting|nose|film|lecture|show|tap|engine =ran, gym|pool was|is closed|shut|full|busy,
   drove|drive|took|take|dropped|picked son|daughter|kids|him|her|them up|off? to|at|from football|soccer|swimming|ballet|dance|gymnastics|training,
-  itching to go on holiday|vacation`;
+  itching to go on holiday|vacation, =running|=ran around after, =walked in on,
+  flight|flights stairs, spin|wash|washing|news|billing|sleep =cycle`;
 
 const NOT_A_SYMPTOM = `=tired|sick of, sick and tired of?, sick day|leave|note, off|in|=am sick,
   =sleep tight, hunger games, pain in the neck|ass|arse|butt|bum|backside, what a pain|headache,
@@ -63,8 +64,8 @@ export const LOOKALIKES: Wording = {
       detail: 'for breakfast|lunch|dinner',
     },
     {
-      topic: `buy, bought, =need, =needs, want, out of, pack, find, stock up, pick up, allergic, order,
-        price`,
+      topic: `buy, bought, =need, =needs, want, out of, pack, find, stock up, pick up, allergic,
+        order, price, =left, forgot, lost, lent, on offer|sale, expired`,
       detail: PAINKILLER,
     },
     {
@@ -89,3 +90,7 @@ export const THINGS = wordSet(`software, code, laptop, computer, printer, wifi, 
   sufferer, sufferers, cream, gel, wash, shampoo, products, brand, advert, adverts, ad, ads,
   wallpaper, decor, furniture, colours, colors, crowd, customer, customers, email, emails, letter,
   voicemail, mob`);
+
+/** These tell how long or how far, so they are no thing: "cried the whole way", "ran a mile". */
+export const EXTENTS = wordSet(`day, night, week, whole, entire, rest, moment, mile, kilometre,
+  kilometer, few, couple, long, half, trail, race, route, loop, block, coast, hill, mountain`);

@@ -14,8 +14,8 @@ export const DIARY_SHORTHAND = bySpelling({
   head: 'hed', pill: 'pil', cramps: 'craps crams', light: 'lite', sad: 'sda', sore: 'soar',
   headache: 'hedake headake', pain: 'pane', bloated: 'boated', bloating: 'boating', achy: 'achey',
   aches: 'akes',
-  // It may be "because" or "birth control", so the phrases decide.
-  bc: 'bc',
+  // Kept as they are: "took my bc", "a bout of nausea".
+  bc: 'bc', bout: 'bout',
 });
 
 /** A capitalised word beside one of these is no typo: "to Rome", "Maya has". */

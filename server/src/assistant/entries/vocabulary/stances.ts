@@ -21,7 +21,7 @@ export const STANCES = {
     is it|this|that normal|common, is|are there, can|could|do|would|are you,
     any tips|advice|ideas|suggestions|remedies, tell|show|teach me, explain, define, describe,
     wonder, wondering, curious, question, want|need|like to know|ask|learn|understand,
-    does? anyone|anybody`,
+    does? anyone`,
   /** Opens a question only as the first words of a clause. */
   opener: `is, are, does, can, should, would, will, which, who, where,
     am|did|have|has|was|were|had i|you|we|it, has|have|was|were my, do`,
@@ -86,5 +86,6 @@ export const STANCES = {
     favorite, side effect|effects, vs, versus,
     poem|song|story|blog|post|thread|joke|meme|talk|quiz about, horoscope, statistically,
     rumour has it, fun fact, did you know, some|many|most|other people|women|girls,
-    sound|sounds awful|horrible|rough|scary|fun|terrible`,
+    sound|sounds awful|horrible|rough|scary|fun|terrible,
+    film|movie|book|show|story|episode|lesson|play|song is|was about`,
 };
