@@ -11,6 +11,7 @@ export * from './chat/patternSentences';
 export * from './chat/phaseInsight';
 export * from './chat/suggestedQuestions';
 export * from './chat/wording';
+export * from './cycle/breaks';
 export * from './cycle/calendar';
 export * from './cycle/careSigns';
 export * from './cycle/cycles';

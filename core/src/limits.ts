@@ -4,6 +4,7 @@ export const LIMITS = {
   labelLength: 200,
   itemsPerDay: 50,
   exerciseMinutes: 1440,
+  periodDays: 365,
   chatMessageLength: 2000,
   replyLength: 8000,
   chatHistoryMessages: 20,

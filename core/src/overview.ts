@@ -1,7 +1,7 @@
 import { ageBandOf, type AgeBand } from './account/age';
 import { recentCycles, validCycles, type Cycle } from './cycle/cycles';
 import { estimateCycle, type Estimate } from './cycle/estimate';
-import type { CycleHistory } from './cycle/periods';
+import { caughtUp, latestPeriod, type CycleHistory } from './cycle/periods';
 import { addDays, yearOf, type Day } from './days';
 import { countSymptoms, type SymptomCounts } from './patterns/symptomCounts';
 import { hasEntries, type DailyLog } from './records/dailyLog';
@@ -23,7 +23,7 @@ export interface CycleOverview {
   ageBand: AgeBand;
   pauseReason: PauseReason | null;
   hideFertileWindow: boolean;
-  /** Null with no periods, and while estimates are paused. */
+  /** Null with no periods, while paused, and until the period that ends a left-out cycle. */
   estimate: Estimate | null;
   /** The last six cycles at their real lengths. */
   cycles: Cycle<Period>[];
@@ -43,6 +43,7 @@ export function cycleOverview({
 }: OverviewInput): CycleOverview {
   const { defaultCycleLength, defaultPeriodLength, pauseReason, hideFertileWindow } = profile;
   const history = { periods, today, defaultCycleLength, defaultPeriodLength };
+  const isRunningCycleLeftOut = latestPeriod(periods, today)?.cycleLeftOut;
   const cyclesInUse = validCycles(history);
   const logsInUse = cyclesInUse.flatMap(({ start, nextStart }) =>
     logsBetween(start, addDays(nextStart, -1)),
@@ -52,7 +53,7 @@ export function cycleOverview({
     ageBand: ageBandOf(profile.birthYear, yearOf(today)),
     pauseReason,
     hideFertileWindow,
-    estimate: pauseReason ? null : estimateCycle(history),
+    estimate: pauseReason || isRunningCycleLeftOut ? null : estimateCycle(caughtUp(history)),
     cycles: recentCycles(history),
     cyclesInUse,
     counts: countSymptoms(cyclesInUse, logsInUse),

@@ -1,11 +1,11 @@
-import { addDays, addMonths, HEALTH_TYPES, monthOf } from '@tidewren/core';
+import { addDays, addMonths, dayOfSample, HEALTH_TYPES, monthOf } from '@tidewren/core';
 import type { HealthSample, HealthSettings, HealthType, Month } from '@tidewren/core';
-import { union, without } from 'es-toolkit/array';
+import { differenceBy, union, without } from 'es-toolkit/array';
 import type { Clock } from '../services/clock';
 import type { HealthSource } from '../services/health';
 import type { Account } from '../store';
 import { updateHealthPeriods } from './periods';
-import { replaceSamplesSince } from './samples';
+import { replaceSamplesSince, samplesSince } from './samples';
 import { healthState } from './state';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -39,11 +39,13 @@ export function createHealthSync(account: Account, source: HealthSource, clock: 
     const firstMonth = type === 'flow' ? ALL_TIME : addMonths(monthOf(clock.today()), -MONTHS_READ);
     // The month's first night begins the evening before it.
     const samples = await source.read(type, addDays(`${firstMonth}-01`, -1));
-    const { typesWithData } = state.getState();
-    // A hidden denial reads as empty, and must not wipe what an import restored.
-    if (isOn(type) && (samples.length > 0 || typesWithData.includes(type))) {
-      keep(type, firstMonth, samples);
-      state.setState({ typesWithData: union(typesWithData, [type]) });
+    if (!isOn(type)) {
+      return;
+    }
+    const restored = samplesSince(account, type, firstMonth).filter(sample => sample.isRestored);
+    keep(type, firstMonth, [...differenceBy(restored, samples, dayOfSample), ...samples]);
+    if (samples.length > 0) {
+      state.setState(({ typesWithData }) => ({ typesWithData: union(typesWithData, [type]) }));
     }
   }
 

@@ -42,7 +42,7 @@ export function samplesSince(
   );
 }
 
-/** Makes these the only samples of the type from `firstMonth` on, so deleted ones go. */
+/** Makes these the only samples of the type from `firstMonth` on. */
 export function replaceSamplesSince(
   account: Account,
   type: HealthType,
@@ -62,7 +62,8 @@ export function replaceSamplesSince(
 
 /** Adds samples from an export, beside those that the phone has. */
 export function restoreSamples(account: Account, restored: HealthSample[]) {
-  for (const [name, added] of Object.entries(groupBy(restored, storeNameOf))) {
+  const marked = restored.map(sample => ({ ...sample, isRestored: true }));
+  for (const [name, added] of Object.entries(groupBy(marked, storeNameOf))) {
     storeNamed(account, name).setState(({ samples }) => ({
       samples: unionBy(samples, added, sample => sample.id),
     }));

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, type Day } from '../days';
 import { isPeriodFlow, type Flow } from '../records/dailyLog';
-import type { Period, PeriodDates } from '../records/period';
+import { isTooLong, type Period, type PeriodDates } from '../records/period';
 import {
   findOverlap,
   lastHeldDay,
@@ -17,7 +17,7 @@ const isWithinGap = (earlier: Day, later: Day) =>
   daysBetween(earlier, later) <= LONGEST_GAP_IN_PERIOD + 1;
 
 export type PeriodProblem =
-  | { kind: 'startsInFuture' | 'endsInFuture' | 'endsBeforeStart' }
+  | { kind: 'startsInFuture' | 'endsInFuture' | 'endsBeforeStart' | 'tooLong' }
   | { kind: 'overlap'; other: Period };
 
 /** Why a new or corrected period cannot be saved, or null when it can. */
@@ -33,6 +33,9 @@ export function checkPeriod(
   }
   if (period.endDate && period.endDate > today) {
     return { kind: 'endsInFuture' };
+  }
+  if (isTooLong(period)) {
+    return { kind: 'tooLong' };
   }
   const others = periods.filter(({ id }) => id !== period.id);
   const other = findOverlap(period, others);
@@ -93,4 +96,13 @@ export function offerForFlow(
 export function keepOpen<P extends PeriodDates>(period: P, today: Day): P {
   const reopened = { ...period, endDate: null };
   return today > lastHeldDay(reopened) ? { ...reopened, stillBleedingOn: today } : reopened;
+}
+
+/** The period that ended so lately that bleeding today would be more of it. */
+export function justEndedPeriod<P extends PeriodDates>({
+  periods,
+  today,
+}: CycleHistory<P>): P | undefined {
+  const period = latestPeriod(periods, today);
+  return period?.endDate && isWithinGap(period.endDate, today) ? period : undefined;
 }

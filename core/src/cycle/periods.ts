@@ -82,8 +82,16 @@ export function periodOn<P extends PeriodDates>(day: Day, history: CycleHistory<
   return period && day <= periodExtent(period, history).lastDay ? period : undefined;
 }
 
+/** After a flight west, a period that was logged today can be dated tomorrow. It has still begun. */
+export function caughtUp<P extends PeriodDates>(history: CycleHistory<P>): CycleHistory<P> {
+  const tomorrow = addDays(history.today, 1);
+  return history.periods.some(period => period.startDate === tomorrow && period.endDate === null)
+    ? { ...history, today: tomorrow }
+    : history;
+}
+
 export function openPeriod<P extends PeriodDates>(history: CycleHistory<P>): P | undefined {
-  const period = periodOn(history.today, history);
+  const period = periodOn(caughtUp(history).today, history);
   return period?.endDate === null ? period : undefined;
 }
 

@@ -14,6 +14,8 @@ export const healthSampleSchema = z.object({
   activity: z.string().optional(),
   /** Of flow: Health marks this as a period's first day. */
   isCycleStart: z.boolean().optional(),
+  /** It came from an export, so this phone's Health may never have had it. */
+  isRestored: z.boolean().optional(),
 });
 export type HealthSample = z.infer<typeof healthSampleSchema>;
 

@@ -1,6 +1,11 @@
 import { z } from 'zod';
-import { daySchema } from '../days';
+import { daySchema, daysBetween, type Day } from '../days';
+import { LIMITS } from '../limits';
 import { idSchema } from './fields';
+
+/** Catches a mistyped year, which would block every period in between. */
+export const isTooLong = ({ startDate, endDate }: { startDate: Day; endDate: Day | null }) =>
+  endDate !== null && daysBetween(startDate, endDate) >= LIMITS.periodDays;
 
 export const periodSchema = z
   .object({
@@ -16,6 +21,10 @@ export const periodSchema = z
   .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {
     path: ['endDate'],
     error: 'must not be before the start',
+  })
+  .refine(period => !isTooLong(period), {
+    path: ['endDate'],
+    error: `must be within ${LIMITS.periodDays} days of the start`,
   });
 
 export type Period = z.infer<typeof periodSchema>;

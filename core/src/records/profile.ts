@@ -1,5 +1,8 @@
+import countryCodes from 'i18n-iso-countries/codes.json';
 import { z } from 'zod';
 import { idSchema, timestampSchema } from './fields';
+
+const REGIONS = new Set(countryCodes.map(([alpha2]) => alpha2));
 
 export const CYCLE_LENGTH = { min: 21, max: 45, default: 28 } as const;
 export const PERIOD_LENGTH = { min: 2, max: 10, default: 5 } as const;
@@ -19,7 +22,9 @@ export type CycleSettings = z.infer<typeof cycleSettingsSchema>;
 export const profileSchema = cycleSettingsSchema.extend({
   uid: idSchema,
   birthYear: z.int().min(1900).max(2199),
-  region: z.string().regex(/^[A-Z]{2}$/, 'must be a two-letter country code in capitals'),
+  region: z
+    .string()
+    .refine(code => REGIONS.has(code), 'must be an ISO 3166 country code, such as GB'),
   createdAt: timestampSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;

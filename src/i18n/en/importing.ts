@@ -21,6 +21,7 @@ export const importing = {
     tidewren: 'A file that you exported here',
   },
   choose: 'Choose a file',
+  waitingForHistory: "You can import once your account's history has reached this phone.",
   chooseAnother: 'Choose another file',
   unreadable: "Couldn't open that file. Save a copy on this phone and try again.",
   dayOrder: {

@@ -23,10 +23,11 @@ export const periods = {
     overlap: OVERLAP_MESSAGE,
     startsInFuture: 'A period cannot start in the future.',
     endsInFuture: 'A period cannot end in the future.',
+    tooLong: 'A period cannot last a year. Check its dates.',
     endsBeforeStart: 'A period cannot end before it starts.',
   },
   resume: {
-    message: 'Your period from {{start}} ended today. Is it still going?',
+    message: 'Your last period was {{days}}. Is it still going?',
     confirm: 'Resume it',
     done: 'Period resumed',
   },

@@ -30,6 +30,13 @@ export const settings = {
       'Today, Calendar, reminders and the assistant stop predicting periods, and nothing is called late.',
     reassurance: 'You can keep logging, your history stays, and you can resume at any time.',
     confirm: 'Pause',
+    break: {
+      title: 'Leave the break out?',
+      message:
+        'There is a long stretch with no period after {{start}}. Left out, it will not count as a late period or an unusual cycle.',
+      confirm: 'Leave it out',
+      cancel: 'Keep it',
+    },
     resumed: 'Estimates resumed',
   },
   hideFertile: {
@@ -74,6 +81,9 @@ export const settings = {
     unsentTitle_other: '{{count}} changes have not synced',
     unsent_one: 'It is only on this phone, and will be lost if you sign out before it syncs.',
     unsent_other: 'They are only on this phone, and will be lost if you sign out before they sync.',
+    healthTitle: 'Some periods are only on this phone',
+    health:
+      'Periods from Apple Health do not sync, and signing out removes them from Tidewren. Export your data first to keep a copy.',
     deletingTitle: 'Your account is not deleted yet',
     deleting:
       'Signing out stops Tidewren from trying. Your account may stay until you sign in and delete it again.',

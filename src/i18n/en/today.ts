@@ -30,6 +30,10 @@ export const today = {
     message: 'You can keep logging. Nothing is predicted until you resume.',
     resume: 'Resume estimates',
   },
+  afterBreak: {
+    title: 'A fresh start',
+    message: 'Your estimates will return with your next period.',
+  },
   periodStarted: 'Period started',
   periodEnded: 'Period ended',
   log: 'Log',

@@ -78,3 +78,12 @@ it('lists older periods on request', async () => {
   await tap('Show older periods');
   expect(screen.getAllByText('28-day cycle')).toHaveLength(14);
 });
+
+it('keeps an end date that arrives from another phone while the editor is open', async () => {
+  const period = aPeriod('2027-03-18', { endDate: null });
+  const phone = await openCalendar([period]);
+  await tap(/^Since 18 Mar/);
+  phone.server.seedAccount({ email: phone.email, periods: [{ ...period, endDate: '2027-03-21' }] });
+  await phone.returnAt('2027-03-22T10:01');
+  expect(await screen.findByLabelText('Ended 21 Mar')).toBeOnTheScreen();
+});

@@ -136,3 +136,29 @@ it('syncs a Health period once the user saves it as their own', async () => {
     expect(phone.onServer().periods).toMatchObject([{ startDate: '2027-03-01', source: 'manual' }]),
   );
 });
+
+it('takes a Health period off the server again when its end is undone', async () => {
+  const phone = await connectAndReturn([flowOn('2027-03-21')]);
+  await tap('Period ended');
+  await waitFor(() => expect(phone.onServer().periods).toHaveLength(1));
+  await tap('Undo');
+  await waitFor(() => expect(phone.onServer().periods).toEqual([]));
+  expect(screen.getByLabelText('Cycle day 2')).toBeOnTheScreen();
+});
+
+it('lets a period through that comes ten days after a mistaken one was deleted', async () => {
+  const phone = await connectAndReturn([]);
+  await tap('Period started');
+  await tap('Change date');
+  await tap('Delete period');
+  phone.health.samples = [flowOn('2027-04-01')];
+  await phone.returnAt('2027-04-02T10:00');
+  expect(screen.getByLabelText('Cycle day 2')).toBeOnTheScreen();
+});
+
+it('asks before a sign-out removes Health periods', async () => {
+  await connectAndReturn(MARCH_FLOW);
+  await tap('Settings');
+  await tap('Sign out');
+  expect(screen.getByText('Some periods are only on this phone')).toBeOnTheScreen();
+});

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { daysFromTo, LIMITS } from '@tidewren/core';
 import { aLog, aPeriod, aProfile } from '../../../dev/testing/factories';
 import { tap } from '../../../dev/testing/gestures';
-import { workoutOn } from '../../../dev/testing/healthSamples';
-import { launchSignedIn } from '../../../dev/testing/renderApp';
+import { flowOn, workoutOn } from '../../../dev/testing/healthSamples';
+import { aPhone, launchSignedIn } from '../../../dev/testing/renderApp';
 import { TODAY } from '../../../dev/testing/today';
 
 const TWO_DAYS = 'Date,Flow,Notes\n2027-03-01,heavy,Stayed home\n2027-03-02,light,';
@@ -14,7 +14,7 @@ const ownExport = parts =>
 const WITH_HEALTH = ownExport({
   periods: [aPeriod('2027-03-01', { source: 'health' })],
   logs: [aLog('2027-03-20', { note: 'Mine' })],
-  healthSamples: [workoutOn(TODAY, 'Rowing', 20)],
+  healthSamples: [flowOn('2027-03-01'), workoutOn(TODAY, 'Rowing', 20)],
 });
 
 async function pick(phone, text, size = text.length) {
@@ -96,4 +96,20 @@ it('sends no restored Health sample or period in any request', async () => {
   const phone = await importText(WITH_HEALTH);
   await waitFor(() => expect(phone.onServer().logs).toHaveLength(1));
   expect(JSON.stringify(phone.server.requests)).not.toMatch(/health|Rowing|2027-03-01/i);
+});
+
+it('keeps restored Health periods when a Health store without them is connected', async () => {
+  const phone = await importText(WITH_HEALTH);
+  phone.health.samples = [flowOn('2027-01-30')];
+  for (const label of ['Settings', 'Apple Health', 'Period flow', 'Back', 'Back', 'Calendar']) {
+    await tap(label);
+  }
+  expect(screen.getAllByText('From Apple Health')).toHaveLength(2);
+});
+
+it("waits until the account's history has reached the phone", async () => {
+  const phone = aPhone();
+  phone.network.setOnline(false);
+  await pick(await launchSignedIn({}, phone), TWO_DAYS);
+  expect(screen.getByLabelText('Choose a file')).toBeDisabled();
 });

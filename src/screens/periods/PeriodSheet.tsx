@@ -68,24 +68,23 @@ export function PeriodSheet({ period, picking = 'start' }: Props) {
         ]}
       />
       <DayPicker chosen={{ first: startDate, last: endDate ?? today }} onPick={form.pickDay} />
-      {form.isLatest ? (
-        <ListCard>
+      <ListCard>
+        {form.isLatest && (
           <SwitchRow
             label={t('periods.ongoing')}
             value={endDate === null}
             onChange={isOngoing => form.change({ endDate: isOngoing ? null : today })}
           />
-        </ListCard>
-      ) : (
-        <ListCard>
+        )}
+        {(!form.isLatest || period.cycleLeftOut) && (
           <SwitchRow
             label={t('periods.leaveOut')}
             hint={t('periods.leaveOutHint')}
             value={Boolean(cycleLeftOut)}
             onChange={isLeftOut => form.change({ cycleLeftOut: isLeftOut })}
           />
-        </ListCard>
-      )}
+        )}
+      </ListCard>
       {source === 'health' && (
         <Text variant="caption" color="muted">
           {t('periods.fromHealth')}

@@ -65,3 +65,25 @@ it('resumes the period that ended today when asked', async () => {
     expect(phone.onServer().periods).toMatchObject([{ startDate: '2027-03-19', endDate: null }]),
   );
 });
+
+it('offers to resume a period that ended yesterday instead of starting a five-day cycle', async () => {
+  await launchSignedIn({ periods: [aPeriod('2027-03-17')] });
+  await tap('Period started');
+  await tap('Resume it');
+  expect(screen.getByLabelText('Cycle day 6')).toBeOnTheScreen();
+});
+
+it('takes a double tap as one', async () => {
+  await launchSignedIn();
+  await tap('Period started');
+  await tap('Period ended');
+  expect(screen.getByLabelText('Period ended')).toBeOnTheScreen();
+});
+
+it('keeps a new period on day 1 when a flight west turns the date back', async () => {
+  const phone = await launchSignedIn();
+  await tap('Period started');
+  await phone.returnAt('2027-03-21T20:00');
+  expect(screen.getByLabelText('Cycle day 1')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Period ended')).toBeOnTheScreen();
+});

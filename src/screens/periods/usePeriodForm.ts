@@ -11,7 +11,7 @@ import { ownedByUser } from './ownPeriod';
 
 export type PeriodEdge = 'start' | 'end';
 
-export function usePeriodForm(period: Period, firstPick: PeriodEdge) {
+export function usePeriodForm(opened: Period, firstPick: PeriodEdge) {
   const { t } = useTranslation();
   const account = useAccount();
   const toast = useToast();
@@ -19,16 +19,19 @@ export function usePeriodForm(period: Period, firstPick: PeriodEdge) {
   const { history } = useOverview();
   const { today, periods } = history;
 
-  const [isNew] = useState(!periods.some(({ id }) => id === period.id));
+  const stored = periods.find(({ id }) => id === opened.id);
+  const period = stored ?? opened;
+  const [isNew] = useState(!stored);
   const [picking, setPicking] = useState(firstPick);
   const [problem, setProblem] = useState<PeriodProblem | null>(null);
-  const [draft, setDraft] = useState(() => {
-    const { state, lastDay } = periodExtent(period, history);
-    return state === 'autoClosed' ? { ...period, endDate: lastDay } : period;
-  });
+
+  // Only the user's edits are held here, so a date that another phone sends meanwhile shows through.
+  const [edits, setEdits] = useState<Partial<Period>>({});
+  const { state, lastDay } = periodExtent(period, history);
+  const draft = { ...period, endDate: state === 'open' ? null : lastDay, ...edits };
 
   const change = (changes: Partial<Period>) => {
-    setDraft({ ...draft, ...changes });
+    setEdits({ ...edits, ...changes });
     setProblem(null);
   };
 
@@ -54,7 +57,7 @@ export function usePeriodForm(period: Period, firstPick: PeriodEdge) {
 
   function remove() {
     account.deletePeriod(period.id);
-    const allowAgain = keepHealthOffDays(account, period);
+    const allowAgain = keepHealthOffDays(account, { ...period, endDate: lastDay });
     const restore = () => {
       allowAgain();
       // A deleted id stays deleted on the server, so Undo needs a new one.

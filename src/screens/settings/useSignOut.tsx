@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, useOpenSheet } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useSession } from '../../hooks/useStores';
+import { isFromHealth } from '../../store';
 
 /** Signs out, after asking if that would lose something that the server has not heard of. */
 export function useSignOut() {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings.signOut' });
-  const { sync } = useAccount();
+  const { records, sync } = useAccount();
   const openSheet = useOpenSheet();
   const signOut = useSession(session => session.signOut);
 
@@ -29,6 +30,8 @@ export function useSignOut() {
       ask(t('deletingTitle'), t('deleting'));
     } else if (count > 0) {
       ask(t('unsentTitle', { count }), t('unsent', { count }));
+    } else if (records.getState().periods.some(isFromHealth)) {
+      ask(t('healthTitle'), t('health'));
     } else {
       void signOut();
     }

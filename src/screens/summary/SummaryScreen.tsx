@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EstimateReminder } from '../../components/EstimateReminder';
 import { Button, ListCard, Screen, Stack, StatStrip, SwitchRow, Text } from '../../components/ui';
 import { useSync } from '../../hooks/useAccount';
-import { Downloading } from '../insights/components/Downloading';
+import { Downloading } from '../sync/Downloading';
 import { NoPeriods } from './components/NoPeriods';
 import { NotesCard } from './components/NotesCard';
 import { TableCard } from './components/TableCard';

@@ -87,6 +87,12 @@ describe('a period left open', () => {
     );
   });
 
+  it('cannot be called still going months later', async () => {
+    await launchSignedIn({ periods: [aPeriod('2026-10-01', { endDate: null })] });
+    expect(screen.getByText('When did this period end?')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Still bleeding')).toBeNull();
+  });
+
   it('stays open when the user is still bleeding', async () => {
     await launchOnDay12();
     await tap('Still bleeding');
@@ -106,5 +112,29 @@ describe('a cycle twice the usual length', () => {
     await tap('No, it was a long cycle');
     await restartApp(phone);
     expect(screen.queryByText('Did you miss logging a period?')).toBeNull();
+  });
+});
+
+describe('a pregnancy that is left out on resuming', () => {
+  async function resumeAfterAYear() {
+    await launchSignedIn({
+      periods: periodsUpTo('2026-03-01', [28, 28]),
+      profile: { pauseReason: 'afterBirth' },
+    });
+    await tap('Resume estimates');
+    await tap('Leave it out');
+  }
+
+  it('is not called a late period', async () => {
+    await resumeAfterAYear();
+    expect(screen.getByText('Your estimates will return with your next period.')).toBeOnTheScreen();
+  });
+
+  it('raises no concern once periods return', async () => {
+    await resumeAfterAYear();
+    await tap('Period started');
+    expect(screen.queryByText('Did you miss logging a period?')).toBeNull();
+    await tap('Insights');
+    expect(screen.queryByText('Worth mentioning to someone')).toBeNull();
   });
 });

@@ -2,7 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { ImportError, type ImportFormat } from '@tidewren/core';
 import FileInput from 'lucide-react-native/icons/file-input';
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorText, ListCard, ListRow, Screen, Statement } from '../../../components/ui';
+import {
+  Button,
+  ErrorText,
+  ListCard,
+  ListRow,
+  Screen,
+  Statement,
+  Text,
+} from '../../../components/ui';
+import { useSync } from '../../../hooks/useAccount';
 
 const FORMATS: ImportFormat[] = ['clue', 'flo', 'drip', 'spreadsheet', 'tidewren'];
 
@@ -15,6 +24,8 @@ interface Props {
 export function ChooseFileStep({ error, isReading, onChoose }: Props) {
   const { t } = useTranslation(undefined, { keyPrefix: 'importing' });
   const navigation = useNavigation();
+  // Until then, the phone cannot tell what in a file is new.
+  const hasPulled = useSync(sync => sync.hasPulled);
   return (
     <Screen
       title={t('title')}
@@ -24,7 +35,12 @@ export function ChooseFileStep({ error, isReading, onChoose }: Props) {
           {error && (
             <ErrorText>{error instanceof ImportError ? error.message : t('unreadable')}</ErrorText>
           )}
-          <Button label={t('choose')} busy={isReading} onPress={onChoose} />
+          {!hasPulled && (
+            <Text variant="label" color="muted">
+              {t('waitingForHistory')}
+            </Text>
+          )}
+          <Button label={t('choose')} busy={isReading} disabled={!hasPulled} onPress={onChoose} />
         </>
       }
     >

@@ -6,7 +6,7 @@ import { Button, Card, Stack, Statement, Text } from '../../../components/ui';
 import { useSync } from '../../../hooks/useAccount';
 import { useOverview } from '../../../hooks/useOverview';
 import { useAddPeriod } from '../../periods/PeriodSheet';
-import { Downloading } from './Downloading';
+import { Downloading } from '../../sync/Downloading';
 import { Tally } from './Tally';
 
 /** Stands in for the patterns, and says how many cycles they still need. */

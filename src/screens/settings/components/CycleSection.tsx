@@ -3,15 +3,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { EstimateReminder } from '../../../components/EstimateReminder';
-import {
-  LinkRow,
-  ListCard,
-  Section,
-  SwitchRow,
-  useOpenSheet,
-  useToast,
-} from '../../../components/ui';
+import { LinkRow, ListCard, Section, SwitchRow, useOpenSheet } from '../../../components/ui';
 import { useAccount, useRecords } from '../../../hooks/useAccount';
+import { useResumeEstimates } from '../../periods/useResumeEstimates';
 import { CycleDefaultsSheet } from './CycleDefaultsSheet';
 import { PauseSheet } from './PauseSheet';
 
@@ -19,14 +13,9 @@ export function CycleSection() {
   const { t } = useTranslation(undefined, { keyPrefix: 'settings' });
   const account = useAccount();
   const openSheet = useOpenSheet();
-  const toast = useToast();
+  const resume = useResumeEstimates();
   const profile = useRecords(records => records.profile);
   const { defaultCycleLength, defaultPeriodLength, pauseReason } = profile;
-
-  function resume() {
-    account.changeSettings({ pauseReason: null });
-    toast({ message: t('pause.resumed') });
-  }
 
   return (
     <Section title={t('sections.cycle')}>

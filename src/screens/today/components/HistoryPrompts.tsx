@@ -1,4 +1,12 @@
-import { autoClosedPeriod, daySchema, findLongGaps, keepOpen, periodExtent } from '@tidewren/core';
+import {
+  autoClosedPeriod,
+  daySchema,
+  daysBetween,
+  findLongGaps,
+  keepOpen,
+  lastHeldDay,
+  periodExtent,
+} from '@tidewren/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
@@ -41,6 +49,9 @@ function OutOfDatePrompt() {
   );
 }
 
+/** Any later, and bleeding today is more likely the next period. */
+const DAYS_IT_COULD_STILL_GO_ON = 11;
+
 function AutoClosedPrompt() {
   const { t } = useTranslation(undefined, { keyPrefix: 'today.autoClosed' });
   const dates = useDates();
@@ -60,7 +71,8 @@ function AutoClosedPrompt() {
       onPress: () => openSheet(<PeriodSheet period={period} picking="end" />),
     },
   ];
-  if (period === history.periods.at(-1)) {
+  const daysUnanswered = daysBetween(lastHeldDay(period), history.today);
+  if (period === history.periods.at(-1) && daysUnanswered <= DAYS_IT_COULD_STILL_GO_ON) {
     actions.push({
       label: t('stillBleeding'),
       onPress: () => savePeriod(keepOpen(period, history.today)),

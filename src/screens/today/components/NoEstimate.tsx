@@ -1,29 +1,32 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Droplet from 'lucide-react-native/icons/droplet';
+import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { Button, Statement } from '../../../components/ui';
-import { useAccount, useSync } from '../../../hooks/useAccount';
+import { useSync } from '../../../hooks/useAccount';
 import { useOverview } from '../../../hooks/useOverview';
 import { useAddPeriod } from '../../periods/PeriodSheet';
+import { useResumeEstimates } from '../../periods/useResumeEstimates';
 
 /** Stands in for the ring, and says why there is none. */
 export function NoEstimate() {
   const { t } = useTranslation(undefined, { keyPrefix: 'today' });
-  const account = useAccount();
+  const { pauseReason, history } = useOverview();
+  const resume = useResumeEstimates();
   const addPeriod = useAddPeriod();
   const hasPulled = useSync(sync => sync.hasPulled);
 
-  if (useOverview().pauseReason) {
+  if (pauseReason) {
     return (
       <Statement glyph={CirclePause} title={t('paused.title')} message={t('paused.message')}>
-        <Button
-          compact
-          kind="outline"
-          label={t('paused.resume')}
-          onPress={() => account.changeSettings({ pauseReason: null })}
-        />
+        <Button compact kind="outline" label={t('paused.resume')} onPress={resume} />
       </Statement>
+    );
+  }
+  if (history.periods.at(-1)?.cycleLeftOut) {
+    return (
+      <Statement glyph={Sprout} title={t('afterBreak.title')} message={t('afterBreak.message')} />
     );
   }
   if (!hasPulled) {

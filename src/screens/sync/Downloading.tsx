@@ -1,6 +1,6 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
-import { Card, Statement } from '../../../components/ui';
+import { Card, Statement } from '../../components/ui';
 
 /** For a new phone, where an empty history only means that it has not arrived yet. */
 export function Downloading() {
