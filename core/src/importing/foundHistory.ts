@@ -9,7 +9,7 @@ import type { DayOrder } from './writtenDays';
 
 export interface ReadOptions {
   today: Day;
-  /** The user's answer to a `dayOrder` error. Used only when the file does not settle it. */
+  /** The user's answer to a `dayOrder` error. Used only when the file leaves it in doubt. */
   dayOrder?: DayOrder;
 }
 

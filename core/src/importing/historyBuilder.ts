@@ -1,12 +1,13 @@
 import { VALID_CYCLE_DAYS } from '../cycle/cycles';
 import { joinBleedingDays, keepOpen } from '../cycle/periodEdits';
 import { lastHeldDay } from '../cycle/periods';
-import { compareDays, daysBetween, type Day } from '../days';
+import { compareDays, daysBetween, daysFromTo, earlierDay, type Day } from '../days';
 import { LIMITS } from '../limits';
 import { FLOWS, hasEntries, isPeriodFlow, NO_ENTRIES } from '../records/dailyLog';
 import type { Flow, LogEntries } from '../records/dailyLog';
 import { toStorableText } from '../records/fields';
 import { addEntries } from '../records/mergeLog';
+import type { PeriodDates } from '../records/period';
 import type {
   FoundHistory,
   FoundLog,
@@ -26,6 +27,9 @@ export interface DatedPlace {
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
+/** A longer range in a spreadsheet is more likely a whole cycle, or a mistyped month. */
+const LONGEST_TYPED_RANGE = 21;
+
 const heavierFlow = (flows: (Flow | null | undefined)[]) =>
   FLOWS.filter(flow => flows.includes(flow)).at(-1) ?? null;
 
@@ -34,6 +38,7 @@ export class HistoryBuilder {
   readonly skipped = new SkipList();
   private readonly periods: { period: FoundPeriod; where: ImportPlace }[] = [];
   private readonly periodDays = new Set<Day>();
+  private readonly startsWithoutEnd = new Set<Day>();
   private readonly logs = new Map<Day, FoundLog>();
   private readonly today: Day;
   private readonly dayOrder: DayOrder | undefined;
@@ -44,9 +49,13 @@ export class HistoryBuilder {
     this.dayOrder = settleDayOrder(writtenDates, dayOrder);
   }
 
+  dayOf(text: string): Day | null {
+    return readWrittenDay(text, this.dayOrder);
+  }
+
   /** Null, and reported, when the text is not a date. */
   readDay(text: string, where: ImportPlace): Day | null {
-    const day = readWrittenDay(text, this.dayOrder);
+    const day = this.dayOf(text);
     if (!day) {
       this.skipped.add('badDate', where, text);
     }
@@ -76,18 +85,25 @@ export class HistoryBuilder {
 
   /** For dates that may be mistyped: one wrong year would swallow a year of other periods. */
   addPeriodIfPlausible(period: FoundPeriod, where: ImportPlace): void {
-    const { startDate, endDate } = period;
-    if (endDate && endDate < startDate) {
-      this.skipped.add('endsBeforeStart', where, startDate);
-    } else if (endDate && daysBetween(startDate, endDate) >= VALID_CYCLE_DAYS.max) {
-      this.skipped.add('periodTooLong', where, startDate);
-    } else {
+    if (this.checkDates(period, where, VALID_CYCLE_DAYS.max)) {
       this.addPeriod(period, where);
     }
   }
 
   addPeriodDay({ day }: DatedPlace): void {
     this.periodDays.add(day);
+  }
+
+  /** Days of bleeding, which join their neighbours. A start that joins none is left with no end. */
+  addPeriodDays({ day: startDate, where }: DatedPlace, endDate: Day | null): void {
+    if (!endDate) {
+      this.periodDays.add(startDate);
+      this.startsWithoutEnd.add(startDate);
+    } else if (this.checkDates({ startDate, endDate }, where, LONGEST_TYPED_RANGE)) {
+      daysFromTo(startDate, earlierDay(endDate, this.today)).forEach(day =>
+        this.periodDays.add(day),
+      );
+    }
   }
 
   addFlow(place: DatedPlace, word: string): void {
@@ -147,7 +163,13 @@ export class HistoryBuilder {
 
   build(format: ImportFormat): FoundHistory {
     for (const dates of joinBleedingDays(this.periodDays)) {
-      const period: FoundPeriod = { ...dates, source: 'manual' };
+      const isStartAlone =
+        dates.startDate === dates.endDate && this.startsWithoutEnd.has(dates.startDate);
+      const period: FoundPeriod = {
+        ...dates,
+        endDate: isStartAlone ? null : dates.endDate,
+        source: 'manual',
+      };
       const isGoing = dates.endDate === this.today;
       this.addPeriod(isGoing ? keepOpen(period, this.today) : period, { day: dates.startDate });
     }
@@ -161,6 +183,19 @@ export class HistoryBuilder {
       healthSamples: [],
       settings: null,
     };
+  }
+
+  /** False, and reported, when the period runs backwards or for more than `mostDays`. */
+  private checkDates({ startDate, endDate }: PeriodDates, where: ImportPlace, mostDays: number) {
+    if (endDate && endDate < startDate) {
+      this.skipped.add('endsBeforeStart', where, startDate);
+      return false;
+    }
+    if (endDate && daysBetween(startDate, endDate) >= mostDays) {
+      this.skipped.add('periodTooLong', where, startDate);
+      return false;
+    }
+    return true;
   }
 
   /** Of two that overlap the earlier stays, unless it is from Health and the other is not. */

@@ -5,10 +5,10 @@ import { planImport } from './planImport';
 const TODAY = '2026-05-20';
 const DAY = '2026-04-10';
 
-const plan = (found, { periods = [], logs = [], messageIds = [] } = {}) =>
+const plan = (found, { periods = [], logs = [], messages = [] } = {}) =>
   planImport(
     { periods: [], logs: [], messages: [], skipped: [], ...found },
-    { periods, logOn: day => logs.find(log => log.date === day), messageIds },
+    { periods, logOn: day => logs.find(log => log.date === day), messages },
     { today: TODAY },
   );
 
@@ -118,11 +118,27 @@ describe('logs', () => {
 it('adds only the messages that are not there', () => {
   const [known, unknown] = [aMessage('Hello'), aMessage('When is my next period?')];
 
-  expect(plan({ messages: [known, unknown] }, { messageIds: [known.id] })).toMatchObject({
+  expect(plan({ messages: [known, unknown] }, { messages: [known] })).toMatchObject({
     messages: [unknown],
     alreadyThere: { messages: 1 },
   });
 });
+
+it('knows a message under another id, with its time spelled another way', () => {
+  const found = aMessage('Hello', { createdAt: '2026-01-01T10:00:00+01:00' });
+  const restored = aMessage('Hello', { createdAt: '2026-01-01T09:00:00.000Z' });
+
+  expect(plan({ messages: [found] }, { messages: [restored] }).messages).toEqual([]);
+});
+
+it.each([{ role: 'assistant' }, { createdAt: '2026-02-02T09:00:00.000Z' }])(
+  'adds a message with known words but %j',
+  changes => {
+    const messages = [aMessage('Hello', changes)];
+
+    expect(plan({ messages }, { messages: [aMessage('Hello')] }).messages).toEqual(messages);
+  },
+);
 
 it('passes on what could not be read', () => {
   const skipped = [{ reason: 'badDate', where: { row: 2 }, value: 'soon', count: 1 }];

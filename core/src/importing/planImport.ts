@@ -11,7 +11,7 @@ import { SkipList, type Skipped } from './skipped';
 export interface ExistingRecords {
   periods: readonly Period[];
   logOn(day: Day): DailyLog | null | undefined;
-  messageIds: Iterable<string>;
+  messages: readonly ChatMessage[];
 }
 
 export interface ImportPlan {
@@ -21,6 +21,7 @@ export interface ImportPlan {
   replacedPeriods: Period[];
   /** To save as they are. A day that had a log keeps its id, and holds the old and new entries. */
   logs: FoundLog[];
+  /** To add, each under a new id: its old one may belong to a chat that was cleared. */
   messages: ChatMessage[];
   alreadyThere: { periods: number; logs: number; messages: number };
   /** What could not be read, then what gives way to the user's own records. */
@@ -117,6 +118,15 @@ function planLogs(found: FoundLog[], existing: ExistingRecords, skipped: SkipLis
   });
 }
 
+/** A restored message has a new id, so it is known by when it was sent, by whom, and its text. */
+const messageKey = ({ createdAt, role, text }: ChatMessage) =>
+  `${Date.parse(createdAt)} ${role} ${text}`;
+
+function planMessages(found: ChatMessage[], existing: readonly ChatMessage[]): ChatMessage[] {
+  const known = new Set(existing.map(messageKey));
+  return found.filter(message => !known.has(messageKey(message)));
+}
+
 /** What importing would change. What the user logged here wins, so a second import adds nothing. */
 export function planImport(
   found: FoundHistory,
@@ -126,8 +136,7 @@ export function planImport(
   const skipped = new SkipList();
   const periods = planPeriods(found.periods, existing.periods, today, skipped);
   const logs = planLogs(found.logs, existing, skipped);
-  const messageIds = new Set(existing.messageIds);
-  const messages = found.messages.filter(message => !messageIds.has(message.id));
+  const messages = planMessages(found.messages, existing.messages);
 
   return {
     periods: periods.added,

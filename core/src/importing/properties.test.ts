@@ -58,7 +58,7 @@ const anyImport = fc.tuple(anyFile, fc.oneof(fc.constant(NO_RECORDS), anyAccount
 const planFor = (text, { periods, logs }) =>
   planImport(
     readHistory(text, { today }),
-    { periods, logOn: day => logs.find(log => log.date === day), messageIds: [] },
+    { periods, logOn: day => logs.find(log => log.date === day), messages: [] },
     { today },
   );
 

@@ -14,12 +14,18 @@ it.each([
   ['a PDF', '%PDF-1.7\n', 'notText', 'not a text file'],
   ['UTF-16', 'D\0a\0t\0e\0', 'notText', 'UTF-8'],
   ['JSON that is cut short', '{"data": [{"day": "2025-', 'brokenJson', 'cut short'],
+  ['a JSON list that is cut short', '[\n  {"type": "per', 'brokenJson', 'cut short'],
   ['a JSON object of an unknown shape', '{"data": [{"steps": 4}]}', 'unknownJson', 'unknown shape'],
   ['another program’s schemaVersion 1', '{"schemaVersion": 1}', 'unknownJson', 'unknown shape'],
   ['a JSON list of an unknown shape', '[1, null]', 'unknownJson', 'unknown shape'],
   ['a bare JSON value', 'null', 'unknownJson', 'unknown shape'],
   ['a table of something else', 'Item,Price\nTea,3', 'noDateColumn', 'No date column'],
-  ['dates under no heading', '2025-03-04\n2025-04-01', 'noDateColumn', 'under a heading'],
+  [
+    'dates under unknown headings',
+    'Ordered,Sent\n2025-03-04,2025-03-06',
+    'noDateColumn',
+    'under a heading',
+  ],
   ['a date column with no readable date', 'Date\n4 März', 'noDateColumn', 'written like'],
   ['an unclosed quote', 'Date,Note\n2025-03-04,"ouch\n2025-03-05,', 'brokenCsv', 'near “ouch”'],
 ])('names the cause when given %s', (_name, text, cause, words) => {
@@ -41,6 +47,31 @@ describe('dates that can be read two ways', () => {
     ['monthFirst', '2025-04-03'],
   ])('are read by the answer %s', (dayOrder, startDate) => {
     expect(readHistory(text, { today, dayOrder }).periods).toMatchObject([{ startDate }]);
+  });
+});
+
+describe('one day-first date among rows that look month-first', () => {
+  const text = [
+    'Start,End',
+    '01/03/2026,01/07/2026',
+    '02/01/2026,02/05/2026',
+    '03/02/2026,03/06/2026',
+    '30/03/2026,04/03/2026',
+  ].join('\n');
+
+  it('makes it ask', () => {
+    expect(() => readHistory(text, { today })).toThrow('In 01/03/2026, does the day or the month');
+  });
+
+  it('costs only its own row once answered', () => {
+    expect(readHistory(text, { today, dayOrder: 'monthFirst' })).toMatchObject({
+      periods: [
+        { startDate: '2026-01-03' },
+        { startDate: '2026-02-01' },
+        { startDate: '2026-03-02' },
+      ],
+      skipped: [{ reason: 'badDate', value: '30/03/2026' }],
+    });
   });
 });
 

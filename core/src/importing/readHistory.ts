@@ -13,6 +13,9 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 const PDF_SIGNATURE = '%PDF-';
 const BYTE_ORDER_MARK = /^\uFEFF+/;
 
+/** A bracket alone is not enough: `[My periods]` is a title. */
+const JSON_OPENING = /^\s*[[{]\s*(?:["[{]|$)/;
+
 /** As git does, take a file for binary when a NUL comes early in it. */
 const isBinary = (text: string) =>
   text.startsWith(PDF_SIGNATURE) || text.slice(0, 8000).includes('\0');
@@ -22,7 +25,7 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    if (/^\s*[[{]/.test(text)) {
+    if (JSON_OPENING.test(text)) {
       throw new ImportError('brokenJson');
     }
     return undefined;

@@ -69,7 +69,7 @@ describe('a row for each period', () => {
     ['2026-05-21,2026-05-25', 'future'],
     ['2025-03-14,2025-03-11', 'endsBeforeStart'],
     ['2025-03-14,2026-03-18', 'periodTooLong'],
-    ['2025-04-15,2025-04-17', 'overlap'],
+    ['2025-03-14,2025-04-18', 'periodTooLong'],
     [',2025-03-18', 'badDate'],
   ])('skips %s as %s, and keeps the other rows', (row, reason) => {
     expect(read('Start,End', row, '2025-04-11,2025-04-15')).toMatchObject({

@@ -37,6 +37,7 @@ it.each([
   ['a separator after each row', saved({ lineEnd: ',\n' })],
   ['blank rows', saved({ lineEnd: '\n,,\n  \n' })],
   ['title rows', `Period dates\nDate:;01/04/2025\nMine, all mine\n\n${saved({ separator: ';' })}`],
+  ['a title in brackets', `[My periods]\n${saved()}`],
   ['the columns in another order', saved({ rows: ROWS.map(cells => cells.toReversed()) })],
   ['capitals', withHeader('DATE', 'FLOW', 'NOTES').replace('heavy', 'HEAVY')],
   ['other headings', withHeader('Day', 'Bleeding', 'Comment')],

@@ -1,14 +1,9 @@
-import Papa from 'papaparse';
+import { parseLines } from './csv';
+import { findHeader } from './header';
 import { roleOf, type ColumnRole } from './headings';
 import { ImportError } from './importError';
 import type { ImportPlace, SkipList } from './skipped';
 import { isWrittenDay } from './writtenDays';
-
-// A lone column fits any of them. The last wins then, which keeps "May 31, 2024" in one cell.
-const SEPARATORS = [',', ';', '|', '\t'];
-const ROWS_SEARCHED_FOR_HEADER = 50;
-const LENGTH_SEARCHED_FOR_HEADER = 20_000;
-const EXAMPLE_LENGTH = 30;
 
 /** What people and programs write in a cell that has no value. */
 const NO_VALUE = /^(?:[-–—]+|#?n\/?a|null|nan)$/i;
@@ -34,62 +29,26 @@ export interface Table {
   rows: Row[];
 }
 
-export const textIn = (row: Row, column: Column | undefined): string =>
-  row.cells.find(cell => cell.column === column)?.text ?? '';
+export const cellIn = (row: Row, column: Column | undefined): Cell | undefined =>
+  row.cells.find(cell => cell.column === column);
 
-export const datesIn = ({ columns, rows }: Table): string[] =>
-  columns
-    .filter(({ role }) => role === 'date' || role === 'start' || role === 'end')
-    .flatMap(column => rows.map(row => textIn(row, column)));
+export const textIn = (row: Row, column: Column | undefined): string =>
+  cellIn(row, column)?.text ?? '';
+
+const DATE_ROLES: Column['role'][] = ['date', 'start', 'end'];
+
+export const datesIn = ({ rows }: Table): string[] =>
+  rows
+    .flatMap(row => row.cells)
+    .filter(cell => DATE_ROLES.includes(cell.column.role))
+    .map(cell => cell.text);
+
+const holdsDates = (rows: Row[], column: Column) =>
+  rows.some(row => isWrittenDay(textIn(row, column)));
 
 /** A heading can mislead: "Day" may hold weekdays, and "Period start" ticks. */
 export const findDateColumn = ({ columns, rows }: Table, role: ColumnRole): Column | undefined =>
-  columns.find(
-    column => column.role === role && rows.some(row => isWrittenDay(textIn(row, column))),
-  );
-
-// Left to guess the line ends, Papa takes many seconds over a long file on Hermes.
-const parseCsv = (text: string, delimiter: string, rowLimit?: number) =>
-  Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rowLimit });
-
-/** How many of a row's cells are known headings. 0 for a row that cannot be the header. */
-function headerScore(cells: string[]): number {
-  const roles = cells.flatMap(cell => roleOf(cell) ?? []);
-  const namesDates = roles.includes('date') || roles.includes('start');
-  return namesDates && !cells.some(isWrittenDay) ? roles.length : 0;
-}
-
-/** The header settles the separator, since a title or `sep=` line above it misleads a guess. */
-function findHeader(text: string): { delimiter: string; index: number } {
-  const candidates = SEPARATORS.flatMap(delimiter =>
-    parseCsv(text, delimiter, ROWS_SEARCHED_FOR_HEADER).data.map((cells, index) => ({
-      delimiter,
-      index,
-      score: headerScore(cells),
-    })),
-  );
-  const best = candidates.sort((a, b) => a.score - b.score || a.index - b.index).at(-1);
-  if (!best?.score) {
-    throw new ImportError('noDateColumn');
-  }
-  return best;
-}
-
-/** In `a, "b, c"`, the space would make the quotation marks part of the text. */
-const unpadQuotedCells = (text: string, delimiter: string) =>
-  text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
-
-function parseLines(text: string, delimiter: string): string[][] {
-  const unpadded = text.includes(' "') ? unpadQuotedCells(text, delimiter) : text;
-  const { data, errors } = parseCsv(unpadded, delimiter);
-  // An open quotation mark swallows the rows after it.
-  const [error] = errors;
-  if (error) {
-    const [example] = unpadded.slice(error.index).slice(0, EXAMPLE_LENGTH).split('\n');
-    throw new ImportError('brokenCsv', example);
-  }
-  return data;
-}
+  columns.find(column => column.role === role && holdsDates(rows, column));
 
 function filledCells(line: string[], columns: Column[]): Cell[] {
   const cells: Cell[] = [];
@@ -105,15 +64,21 @@ function filledCells(line: string[], columns: Column[]): Cell[] {
 /** The rows under a CSV file's header. */
 export function readTable(fileText: string): Table {
   const text = fileText.replace(/\r\n?/g, '\n');
-  const header = findHeader(text.slice(0, LENGTH_SEARCHED_FOR_HEADER));
-  const [headings = [], ...lines] = parseLines(text, header.delimiter).slice(header.index);
+  const { delimiter, headings, rowsAboveData } = findHeader(text);
+  const lines = parseLines(text, delimiter).slice(rowsAboveData);
   const columns = headings.map(heading => ({ heading: heading.trim(), role: roleOf(heading) }));
-  const firstRow = header.index + 2;
+  const firstRow = rowsAboveData + 1;
   const rows = lines
     .map((line, index) => ({ cells: filledCells(line, columns), where: { row: firstRow + index } }))
     .filter(row => row.cells.length > 0);
   if (rows.length === 0) {
     throw new ImportError('empty');
+  }
+  // "Period" heads a flow in one sheet, and the dates themselves in another.
+  for (const column of columns) {
+    if (column.role === 'flow' && holdsDates(rows, column)) {
+      column.role = 'start';
+    }
   }
   return { columns: columns.filter(column => column.heading !== ''), rows };
 }

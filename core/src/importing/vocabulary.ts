@@ -13,10 +13,10 @@ export const isYes = (text: string): boolean => YES.has(text.toLowerCase()) || N
 export const isNo = (text: string): boolean => NO.has(text.toLowerCase()) || Number(text) === 0;
 
 const OTHER_FLOW_NAMES: Record<Flow, string[]> = {
-  spotting: ['spot', 'spots'],
-  light: ['very light', 'low'],
-  medium: ['med', 'moderate', 'normal', 'regular'],
-  heavy: ['very heavy', 'high'],
+  spotting: ['s', 'spot', 'spots'],
+  light: ['l', 'very light', 'low'],
+  medium: ['m', 'med', 'moderate', 'normal', 'regular'],
+  heavy: ['h', 'very heavy', 'high'],
 };
 
 const FLOWS_BY_NAME = new Map(

@@ -22,12 +22,20 @@ it.each([
   expect(readWrittenDay(text)).toBe('2025-03-04');
 });
 
-it.each(['', 'soon', '28', '2025', '4 March', 'March 2025', '2025-02-30', '0025-03-04', '1.2.3.4'])(
-  'reads no day in %p',
-  text => {
-    expect(readWrittenDay(text, 'dayFirst')).toBeNull();
-  },
-);
+it.each([
+  '',
+  'soon',
+  '28',
+  '2025',
+  '4 March',
+  'March 2025',
+  'Feb 10-14',
+  '2025-02-30',
+  '0025-03-04',
+  '1.2.3.4',
+])('reads no day in %p', text => {
+  expect(readWrittenDay(text, 'dayFirst')).toBeNull();
+});
 
 it('does not guess the order of 04/03/2025', () => {
   expect(readWrittenDay('04/03/2025')).toBeNull();

@@ -1,4 +1,4 @@
-import { addDays, isDay, type Day } from '../days';
+import { addDays, daysBetween, isDay, type Day } from '../days';
 import { ImportError } from './importError';
 
 /** How to read 03/05/2024: as 3 May, or as March 5. */
@@ -11,10 +11,14 @@ const MONTHS = [
 ];
 
 const LONGEST_DATE = 80;
+const DATES_IN_ONE_ROW = 2;
 const TIME_ONWARD = /(?:t| at |\s)\d{1,2}:\d\d.*/;
 const WEEKDAY = /\b(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL = /(\d)(?:st|nd|rd|th)\b(?: of)?/;
 const UNBROKEN = /^(\d{4})(\d\d)(\d\d)$/;
+
+/** "Feb 10-14" is five days, not a day in 2014. */
+const RANGE_WITH_NO_YEAR = /[a-z]\.? \d\d?(?:st|nd|rd|th)? ?[-–] ?\d\d$/i;
 
 /** A spreadsheet stores a date as days since this one, and a time as their fraction. */
 const SERIAL_DAY_ZERO = '1899-12-30';
@@ -22,7 +26,7 @@ const SERIAL_NUMBER = /^[2-7]\d{4}(?:[.,]\d+)?$/;
 
 /** The numbers and month name of a date, in the order written. */
 function partsOf(text: string): [string, string, string] | null {
-  if (text.length > LONGEST_DATE) {
+  if (text.length > LONGEST_DATE || RANGE_WITH_NO_YEAR.test(text)) {
     return null;
   }
   const date = text
@@ -88,22 +92,44 @@ export function readWrittenDay(text: string, order?: DayOrder): Day | null {
 export const isWrittenDay = (text: string): boolean =>
   Boolean(readWrittenDay(text, 'dayFirst') ?? readWrittenDay(text, 'monthFirst'));
 
-/** The one order for a file's dates: what they show, or else the user's `answer`. Never a guess. */
+/** The days from each date to the next, summed. Read in the wrong order, dates leap by months. */
+function totalLeap(dates: string[], order: DayOrder): number {
+  const days = dates.flatMap(date => readWrittenDay(date, order) ?? []);
+  return days.reduce(
+    (sum, day, index) => sum + Math.abs(daysBetween(days[index - 1] ?? day, day)),
+    0,
+  );
+}
+
+type DatesByOrder = Record<DayOrder | 'either', string[]>;
+
+/** Null when no date shows an order, the dates disagree, or those that show it may be mistyped. */
+function orderShownBy(dates: DatesByOrder): DayOrder | null {
+  const shown = dates.dayFirst.length > 0 ? 'dayFirst' : 'monthFirst';
+  const other = shown === 'dayFirst' ? 'monthFirst' : 'dayFirst';
+  if (dates[shown].length === 0 || dates[other].length > 0) {
+    return null;
+  }
+  const mayBeMistyped =
+    dates[shown].length <= DATES_IN_ONE_ROW &&
+    totalLeap(dates.either, other) < totalLeap(dates.either, shown);
+  return mayBeMistyped ? null : shown;
+}
+
+/** The one order for a file's dates, given row by row: what they show, or else the user's `answer`. */
 export function settleDayOrder(dates: string[], answer?: DayOrder): DayOrder | undefined {
-  const examples: Partial<Record<DayOrder | 'either', string>> = {};
+  const byOrder: DatesByOrder = { dayFirst: [], monthFirst: [], either: [] };
   for (const date of new Set(dates)) {
     const parts = partsOf(date);
     const order = parts && orderOf(parts);
-    if (order && !examples[order] && isWrittenDay(date)) {
-      examples[order] = date;
+    if (order && isWrittenDay(date)) {
+      byOrder[order].push(date);
     }
   }
-  if (Boolean(examples.dayFirst) !== Boolean(examples.monthFirst)) {
-    return examples.dayFirst ? 'dayFirst' : 'monthFirst';
+  const settled = orderShownBy(byOrder) ?? answer;
+  const example = byOrder.either[0] ?? byOrder.dayFirst[0];
+  if (!settled && example) {
+    throw new ImportError('dayOrder', example);
   }
-  const unsettled = examples.either ?? examples.dayFirst;
-  if (unsettled && !answer) {
-    throw new ImportError('dayOrder', unsettled);
-  }
-  return answer;
+  return settled;
 }

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { daysFromTo, LIMITS } from '@tidewren/core';
-import { aLog, aPeriod, aProfile } from '../../../dev/testing/factories';
+import { aLog, aMessage, aPeriod, aProfile } from '../../../dev/testing/factories';
 import { tap } from '../../../dev/testing/gestures';
 import { flowOn, workoutOn } from '../../../dev/testing/healthSamples';
 import { aPhone, launchSignedIn } from '../../../dev/testing/renderApp';
@@ -84,6 +84,13 @@ it('uploads ten years in batches', async () => {
 it("takes an export's cycle settings into a new account", async () => {
   await importText(ownExport({ profiles: [aProfile({ pauseReason: 'afterBirth' })] }));
   expect(screen.getByText('Estimates are paused')).toBeOnTheScreen();
+});
+
+it('restores a message under a new id, since a cleared chat keeps its ids deleted', async () => {
+  const message = aMessage('Hello');
+  const phone = await importText(ownExport({ messages: [message] }));
+  await waitFor(() => expect(phone.onServer().messages).toMatchObject([{ text: 'Hello' }]));
+  expect(phone.onServer().messages[0].id).not.toBe(message.id);
 });
 
 it('restores Health samples and periods on the phone', async () => {

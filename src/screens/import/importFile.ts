@@ -18,7 +18,7 @@ export async function previewImport(account: Account, file: PickedFile, options:
     {
       periods: records.periods,
       logOn: day => logOn(records, day),
-      messageIds: records.messages.map(({ id }) => id),
+      messages: records.messages,
     },
     options,
   );
@@ -45,7 +45,8 @@ export async function saveImport(
   const updatedAt = now.toISOString();
   const periods = preview.periods.map(period => ({ id: uuid(), ...period }));
   const logs = preview.logs.map(log => ({ id: uuid(), updatedAt, ...log }));
-  await account.importRecords({ periods, logs, messages: preview.messages }, onProgress);
+  const messages = preview.messages.map(message => ({ ...message, id: uuid() }));
+  await account.importRecords({ periods, logs, messages }, onProgress);
   restoreSamples(account, preview.samples);
   if (preview.settings) {
     account.changeSettings(preview.settings);
