@@ -7,10 +7,12 @@ export const idSchema = z
 export const timestampSchema = z.iso.datetime({ offset: true });
 
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
-const UNSTORABLE = /[\0\p{Surrogate}]/gu;
+// No u flag: React Native's Babel preset rewrites that form to eat the character before, too.
+const WHOLE_PAIR_OR_UNSTORABLE = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 
 /** Drops what `textSchema` refuses, such as the half of an emoji that a length limit cut off. */
-export const toStorableText = (text: string): string => text.replace(UNSTORABLE, '');
+export const toStorableText = (text: string): string =>
+  text.replace(WHOLE_PAIR_OR_UNSTORABLE, '$1');
 
 export const textSchema = (maxLength: number) =>
   z
