@@ -31,4 +31,5 @@ export const createStandIns = () =>
     speaker: silentSpeaker(),
     splash: { hide: noop },
     storage: memoryStorage(),
+    systemUi: { setAppearance: noop, setNavigationBar: noop, focusScreenReader: noop },
   }) satisfies Omit<Services, 'backend' | 'clock'>;

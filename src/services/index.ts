@@ -15,6 +15,7 @@ import type { Recorder } from './recorder';
 import type { Speaker } from './speaker';
 import type { Splash } from './splash';
 import type { KeyValueStorage } from './storage';
+import type { SystemUi } from './systemUi';
 
 /** Everything outside the app's own code. `phone/` holds the real ones. */
 export interface Services {
@@ -34,6 +35,7 @@ export interface Services {
   notifications: Notifications;
   deviceLock: DeviceLock;
   splash: Splash;
+  systemUi: SystemUi;
   /** Null on Android. */
   appleSignIn: AppleSignIn | null;
   /** Null on Android. */

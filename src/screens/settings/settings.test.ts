@@ -41,6 +41,15 @@ it('keeps the chosen appearance after a restart', async () => {
   expect(screen.getByText('Good morning')).toHaveStyle({ color: PALETTES.dark.text });
 });
 
+it("passes the chosen appearance on to the phone's own UI", async () => {
+  const { systemUi } = await openSettings();
+  const setAppearance = jest.spyOn(systemUi, 'setAppearance');
+  const setNavigationBar = jest.spyOn(systemUi, 'setNavigationBar');
+  await tap('Dark');
+  expect(setAppearance).toHaveBeenLastCalledWith('dark');
+  expect(setNavigationBar).toHaveBeenLastCalledWith('dark');
+});
+
 it("offers the emergency number of the user's region", async () => {
   await openSettings({ profile: { region: 'AU' } });
   expect(screen.getByLabelText('Call 000')).toBeOnTheScreen();

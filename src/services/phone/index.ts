@@ -17,6 +17,7 @@ import { createRecorder } from './recorder';
 import { createSpeaker } from './speaker';
 import { splash } from './splash';
 import { storage } from './storage';
+import { systemUi } from './systemUi';
 import { createUtcOffset } from './utcOffset';
 
 const clock = createClock(() => new Date(), createUtcOffset(getTimeZone));
@@ -38,6 +39,7 @@ export const createPhoneServices = (): Services => ({
   notifications: createNotifications(),
   deviceLock,
   splash,
+  systemUi,
   appleSignIn: createAppleSignIn(),
   health: createHealth(clock),
 });

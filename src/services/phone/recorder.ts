@@ -1,3 +1,4 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { Platform } from 'react-native';
 import Sound, { type AudioSet } from 'react-native-nitro-sound';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
@@ -45,6 +46,8 @@ export function createRecorder(): Recorder {
     await removeIfItFails(path, Sound.startRecorder(path, SPEECH_QUALITY, WITH_METERING));
     Sound.addRecordBackListener(({ currentMetering }) => onLevel(loudness(currentMetering)));
     pathInUse = path;
+    // Auto-lock can come sooner than the longest recording, and would end it.
+    activateKeepAwake();
   }
 
   async function stop() {
@@ -53,6 +56,7 @@ export function createRecorder(): Recorder {
       throw new Error('The recorder is not running');
     }
     pathInUse = null;
+    deactivateKeepAwake();
     Sound.removeRecordBackListener();
     await removeIfItFails(path, Sound.stopRecorder());
     return recordingAt(path);
