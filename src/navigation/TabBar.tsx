@@ -4,7 +4,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, Text, Touchable, type Glyph } from '../components/ui';
 import { SPACE, themedStyles } from '../theme';
 import type { TabRoutes } from './routes';
@@ -15,6 +15,9 @@ const GLYPHS: Record<keyof TabRoutes, Glyph> = {
   Chat: MessageCircle,
   Insights: ChartColumn,
 };
+
+/** VoiceOver has no trait for a tab, and would read one as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Unlike the stock bar, its height follows the text size, so labels are never clipped. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -30,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={label}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

@@ -63,7 +63,7 @@ function DayCellView({ day, mark, hasLog, disabled, isToday, joinsNext, onPress 
           </View>
         )}
       </DayDisc>
-      <View style={[styles.underbar, isToday && styles.today]} />
+      <View collapsable={false} style={[styles.underbar, isToday && styles.today]} />
     </Touchable>
   );
 }

@@ -14,6 +14,8 @@ export function DayDisc({ mark, size, children }: Props) {
   const styles = useStyles();
   return (
     <View
+      // On Android, a flattened view has lost its radius when it gains a colour.
+      collapsable={false}
       style={[
         styles.disc,
         mark && styles[mark],
