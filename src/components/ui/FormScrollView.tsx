@@ -1,33 +1,39 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { clamp } from 'es-toolkit/math';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { SPACE } from '../../theme';
+
+const ROOM_FOR_AN_ERROR = 64;
 
 interface Props {
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Scrolls the focused field into view once the keyboard has taken its room, which iOS does not. */
+/** Keeps the focused field above the keyboard, also when it grows or gains an error. */
 export function FormScrollView({ contentStyle, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
-  useEffect(() => {
-    const revealField = (_left: number, top: number, _width: number, height: number) => {
-      const y = top + height + SPACE.xxl - viewport.current.height;
+  const revealField = useCallback(() => {
+    if (!content.current || !Keyboard.isVisible()) {
+      return;
+    }
+    const field = TextInput.State.currentlyFocusedInput();
+    field?.measureLayout(content.current, (_left, top, _width, height) => {
+      const roomBelow = clamp(viewport.current.height - height, 0, ROOM_FOR_AN_ERROR);
+      const y = top + height + roomBelow - viewport.current.height;
       if (y > viewport.current.top) {
         scroller.current?.scrollTo({ y });
       }
-    };
-    const listener = Keyboard.addListener('keyboardDidShow', () => {
-      if (content.current) {
-        TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, revealField);
-      }
     });
-    return () => listener.remove();
   }, []);
+
+  useEffect(() => {
+    const listener = Keyboard.addListener('keyboardDidShow', revealField);
+    return () => listener.remove();
+  }, [revealField]);
 
   return (
     <ScrollView
@@ -37,7 +43,12 @@ export function FormScrollView({ contentStyle, children }: Props) {
       contentContainerStyle={styles.grow}
       scrollEventThrottle={100}
       onScroll={event => (viewport.current.top = event.nativeEvent.contentOffset.y)}
-      onLayout={event => (viewport.current.height = event.nativeEvent.layout.height)}
+      // Android reports the keyboard first, and only then is room made for it.
+      onLayout={event => {
+        viewport.current.height = event.nativeEvent.layout.height;
+        revealField();
+      }}
+      onContentSizeChange={revealField}
     >
       <View ref={content} collapsable={false} style={[styles.grow, contentStyle]}>
         {children}
