@@ -1,5 +1,5 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { createStore, useStore } from 'zustand';
 import { SheetHost, Stack } from '../../components/ui';
@@ -64,6 +64,10 @@ export function AppLock({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  // A hardware keyboard can still tab to a control that is merely covered.
-  unreachable: { display: 'none' },
+  unreachable: Platform.select({
+    // On iOS, `display: 'none'` would destroy the native views and their scroll positions.
+    ios: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+    // Elsewhere a hardware keyboard can still tab to a control that is merely invisible.
+    default: { display: 'none' },
+  }),
 });

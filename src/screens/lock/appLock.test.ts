@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 import { tap, type } from '../../../dev/testing/gestures';
 import { launchSignedIn, restartApp } from '../../../dev/testing/renderApp';
@@ -55,6 +55,21 @@ it('asks the phone once, without a tap', async () => {
   await phone.returnAt(A_MINUTE_LATER);
   await screen.findByText(/didn't confirm it's you/);
   expect(prompt).toHaveBeenCalledTimes(1);
+});
+
+it('shows nothing behind it', async () => {
+  const phone = await launchWithLock();
+  const greeting = screen.getByText('Good morning');
+  await phone.returnAt(A_MINUTE_LATER);
+  expect(greeting).not.toBeVisible();
+});
+
+it('lets nothing behind it be pressed', async () => {
+  const phone = await launchWithLock();
+  const log = screen.getByRole('button', { name: 'Log' });
+  await phone.returnAt(A_MINUTE_LATER);
+  await fireEventAsync.press(log);
+  expect(screen.queryByLabelText('Save', { includeHiddenElements: true })).toBeNull();
 });
 
 it('lets nothing behind it speak', async () => {
