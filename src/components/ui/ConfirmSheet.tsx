@@ -26,7 +26,7 @@ export function ConfirmSheet({
   onConfirm,
 }: Props) {
   const { t } = useTranslation();
-  const { close } = useSheet();
+  const { close, titleRef } = useSheet();
   const confirm = () => {
     close();
     onConfirm();
@@ -50,6 +50,7 @@ export function ConfirmSheet({
         glyph={glyph}
         tone={destructive ? 'danger' : 'brand'}
         title={title}
+        titleRef={titleRef}
         message={message}
       />
     </Sheet>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -9,10 +9,12 @@ import {
 } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsBehindLock } from '../../hooks/useIsBehindLock';
+import { useServices } from '../../hooks/useServices';
 import { useShowAnimation } from '../../hooks/useShowAnimation';
 import { DURATION, RADIUS, SPACE, themedStyles } from '../../theme';
+import { InFrontContext } from './inFront';
 import { useSheet } from './SheetHost';
 import { SheetTitle } from './SheetTitle';
 
@@ -32,14 +34,27 @@ export interface SheetFrameProps {
 /** A bottom sheet's scrim, panel and ways to close. Use it directly for content that is a list. */
 export function SheetFrame({ title, header, tall, onDismiss, children }: SheetFrameProps) {
   const styles = useStyles();
+  const { systemUi } = useServices();
+  const isBehindLock = useIsBehindLock();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { isClosing, isOnTop, close, remove } = useSheet();
+  const { isClosing, isOnTop, titleRef, close, remove } = useSheet();
+  const isInFront = useContext(InFrontContext);
   const dismiss = onDismiss && !isClosing ? onDismiss : close;
   useBackButton(dismiss);
-  useAnnouncement(title);
 
-  const shown = useShowAnimation(!isClosing, DURATION.sheet, remove);
+  const [hasSlidIn, setSlidIn] = useState(false);
+  const shown = useShowAnimation(!isClosing, DURATION.sheet, {
+    onShown: () => setSlidIn(true),
+    onHidden: remove,
+  });
+
+  useEffect(() => {
+    if (hasSlidIn && isOnTop && !isBehindLock && titleRef.current) {
+      systemUi.focusScreenReader(titleRef.current);
+    }
+  }, [hasSlidIn, isOnTop, isBehindLock, titleRef, systemUi]);
+
   const [dragged] = useState(() => new Animated.Value(0));
   const drag = usePanGesture({
     runOnJS: true,
@@ -63,12 +78,21 @@ export function SheetFrame({ title, header, tall, onDismiss, children }: SheetFr
       role="dialog"
       aria-label={title}
       aria-modal={isOnTop}
+      // A native View does not read aria-modal, and VoiceOver's escape gesture needs a real view.
+      accessibilityViewIsModal={isOnTop}
+      collapsable={false}
       aria-hidden={!isOnTop}
       onAccessibilityEscape={dismiss}
-      style={[StyleSheet.absoluteFill, isClosing && styles.untouchable]}
+      style={[StyleSheet.absoluteFill, isClosing && styles.swallowsTouches]}
     >
       <Animated.View aria-hidden style={[styles.scrim, { opacity: shown }]}>
-        <Pressable tabIndex={-1} style={styles.fill} onPress={() => dismiss()} />
+        {/* The second press of a double tap on what opened the sheet lands here. */}
+        <Pressable
+          tabIndex={-1}
+          disabled={!hasSlidIn}
+          style={styles.fill}
+          onPress={() => isInFront() && dismiss()}
+        />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -96,7 +120,7 @@ export function SheetFrame({ title, header, tall, onDismiss, children }: SheetFr
 
 const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
-  untouchable: { pointerEvents: 'none' },
+  swallowsTouches: { pointerEvents: 'box-only' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {

@@ -1,17 +1,17 @@
-import { createContext, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { createContext, useCallback, useMemo, useRef, useState } from 'react';
+import type { ReactNode, RefObject } from 'react';
+import type { Text } from 'react-native';
+import { useStore } from 'zustand';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
+import { InFrontContext } from './inFront';
+import { createSheetPile, type OpenSheet, type SheetPile } from './sheetPile';
 import { Stack } from './Stack';
-
-interface OpenSheet {
-  key: number;
-  content: ReactNode;
-  isClosing: boolean;
-}
 
 interface SheetControls {
   isClosing: boolean;
   isOnTop: boolean;
+  /** For the sheet's heading, where a screen reader starts. */
+  titleRef: RefObject<Text | null>;
   close(): void;
   /** Called once the sheet has slid away. */
   remove(): void;
@@ -31,46 +31,42 @@ export const useSheet = () => useRequiredContext(SheetControlsContext);
  * app's insets and keyboard handling, and toasts and the app lock can cover them.
  */
 export function SheetHost({ children }: { children: ReactNode }) {
-  const [sheets, setSheets] = useState<OpenSheet[]>([]);
-  const lastKey = useRef(0);
-  const top = sheets.filter(sheet => !sheet.isClosing).at(-1);
+  const [pile] = useState(createSheetPile);
+  const { sheets } = useStore(pile.state);
+  const isInFront = useCallback(() => pile.topKey() === undefined, [pile]);
+  const isCovered = !useStore(pile.state, isInFront);
 
-  const open = useCallback((content: ReactNode) => {
-    Keyboard.dismiss();
-    lastKey.current += 1;
-    const sheet = { key: lastKey.current, content, isClosing: false };
-    setSheets(all => [...all, sheet]);
-  }, []);
+  return (
+    <OpenSheetContext value={pile.open}>
+      <Stack fill aria-hidden={isCovered} collapsable={false}>
+        <InFrontContext value={isInFront}>{children}</InFrontContext>
+      </Stack>
+      {sheets.map(sheet => (
+        <Layer key={sheet.key} sheet={sheet} pile={pile} />
+      ))}
+    </OpenSheetContext>
+  );
+}
 
-  const layers = useMemo(
-    () =>
-      sheets.map(({ key, content, isClosing }) => {
-        const controls: SheetControls = {
-          isClosing,
-          isOnTop: key === top?.key,
-          close() {
-            Keyboard.dismiss();
-            setSheets(all =>
-              all.map(sheet => (sheet.key === key ? { ...sheet, isClosing: true } : sheet)),
-            );
-          },
-          remove: () => setSheets(all => all.filter(sheet => sheet.key !== key)),
-        };
-        return (
-          <SheetControlsContext key={key} value={controls}>
-            {content}
-          </SheetControlsContext>
-        );
-      }),
-    [sheets, top],
+function Layer({ sheet, pile }: { sheet: OpenSheet; pile: SheetPile }) {
+  const { key, content, isClosing } = sheet;
+  const titleRef = useRef<Text>(null);
+  const isInFront = useCallback(() => pile.topKey() === key, [pile, key]);
+  const isOnTop = useStore(pile.state, isInFront);
+  const controls = useMemo(
+    () => ({
+      isClosing,
+      isOnTop,
+      titleRef,
+      close: () => pile.close(key),
+      remove: () => pile.remove(key),
+    }),
+    [pile, key, isClosing, isOnTop],
   );
 
   return (
-    <OpenSheetContext value={open}>
-      <Stack fill aria-hidden={top !== undefined} collapsable={false}>
-        {children}
-      </Stack>
-      {layers}
-    </OpenSheetContext>
+    <SheetControlsContext value={controls}>
+      <InFrontContext value={isInFront}>{content}</InFrontContext>
+    </SheetControlsContext>
   );
 }

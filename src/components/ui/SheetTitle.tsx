@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
+import { useSheet } from './SheetHost';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -15,10 +16,11 @@ interface Props {
 
 export function SheetTitle({ title, subtitle, onClose, children }: Props) {
   const { t } = useTranslation();
+  const { titleRef } = useSheet();
   return (
     <Row>
       <Stack fill>
-        <Text variant="heading" role="heading">
+        <Text ref={titleRef} accessible variant="heading" role="heading">
           {title}
         </Text>
         {subtitle ? (

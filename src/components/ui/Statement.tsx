@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, type Text as NativeText } from 'react-native';
 import { SPACE, type ToneName } from '../../theme';
 import type { Glyph } from './Icon';
 import { IconTile } from './IconTile';
@@ -10,18 +10,19 @@ interface Props {
   glyph: Glyph;
   tone?: ToneName;
   title: string;
+  titleRef?: Ref<NativeText>;
   message: string;
   /** What to do next. */
   children?: ReactNode;
 }
 
 /** An icon, a title and a few words, centred: an empty state, a result or a question. */
-export function Statement({ glyph, tone, title, message, children }: Props) {
+export function Statement({ glyph, tone, title, titleRef, message, children }: Props) {
   return (
     <Stack gap="md" centered style={styles.statement}>
       <IconTile glyph={glyph} tone={tone} size={64} />
       <Stack gap="xs" style={styles.words}>
-        <Text variant="heading" role="heading" centered>
+        <Text ref={titleRef} accessible variant="heading" role="heading" centered>
           {title}
         </Text>
         <Text color="muted" centered>

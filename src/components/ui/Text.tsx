@@ -1,8 +1,10 @@
+import type { Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { FONTS, TYPOGRAPHY, useColors } from '../../theme';
 import type { ColorName, TextVariant, ToneName, Weight } from '../../theme';
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   weight?: Weight;
   color?: ColorName;

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,7 +49,7 @@ function Toast({ message, isError, actions, onGone }: ToastContent & { onGone():
   const styles = useStyles();
   const top = useSafeAreaInsets().top + SPACE.sm;
   const [isShown, setShown] = useState(true);
-  const opacity = useShowAnimation(isShown, DURATION.toast, onGone);
+  const opacity = useShowAnimation(isShown, DURATION.toast, { onHidden: onGone });
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [-SPACE.xl, 0] });
   useAnnouncement(message);
 
@@ -60,9 +60,14 @@ function Toast({ message, isError, actions, onGone }: ToastContent & { onGone():
     return () => clearTimeout(timer);
   }, [timeShown]);
 
+  // A double tap can arrive before the toast has gone.
+  const hasActed = useRef(false);
   const act = (action: Action) => {
-    onGone();
-    action.onPress();
+    if (!hasActed.current) {
+      hasActed.current = true;
+      onGone();
+      action.onPress();
+    }
   };
 
   return (

@@ -49,10 +49,10 @@ export function LockRow() {
 
 function NeedsPasscodeSheet() {
   const { t } = useTranslation(undefined, { keyPrefix: 'lock.needsPasscode' });
-  const { close } = useSheet();
+  const { close, titleRef } = useSheet();
   return (
     <Sheet title={t('title')} header={null} footer={<Button label={t('done')} onPress={close} />}>
-      <Statement glyph={KeyRound} title={t('title')} message={t('message')}>
+      <Statement titleRef={titleRef} glyph={KeyRound} title={t('title')} message={t('message')}>
         {Platform.OS === 'android' && (
           <Text color="muted" centered>
             {t('androidVersion')}
