@@ -49,8 +49,9 @@ export function useDictation(onTranscript: (text: string) => void) {
   async function record(take: Take): Promise<Recording> {
     await speaker.stop().catch(noop);
     levels.setState(SILENCE, true);
-    await recorder.start(level => levels.setState(last => [...last.slice(1), level], true));
+    // Before the start, because iOS mutes haptics while it records.
     haptics.tap();
+    await recorder.start(level => levels.setState(last => [...last.slice(1), level], true));
     setStage('recording');
     const limit = setTimeout(() => take.end('finished'), LIMITS.recordingSeconds * 1000);
     await take.ending;

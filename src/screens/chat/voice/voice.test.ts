@@ -29,6 +29,13 @@ async function traces(phone) {
   return { files: phone.recorder.filesOnPhone, uploads: bodiesSentTo('/transcribe', phone).length };
 }
 
+it('gives its haptic tap before the microphone is on', async () => {
+  const phone = await openChat();
+  phone.recorder.start = () => new Promise(() => {});
+  await tap('Talk');
+  await waitFor(() => expect(phone.haptics.felt).toEqual(['tap']));
+});
+
 describe('holding the button', () => {
   it('puts the transcript in the box, unsent', async () => {
     const phone = await openChat();
