@@ -2,6 +2,9 @@ import { addDays, addMonths, daysBetween, daysFromTo, daysOfMonth, isDay } from 
 import { spellDay, toUtcDate, weekdayOf } from './days';
 
 it.each([
+  ['the middle of a month', '2026-04-20', -13, '2026-04-07'],
+  ['February’s end', '2026-02-28', 1, '2026-03-01'],
+  ['a month’s start, backwards', '2026-03-01', -1, '2026-02-28'],
   ['a month’s end', '2026-04-28', 5, '2026-05-03'],
   ['a year’s start, backwards', '2026-01-02', -3, '2025-12-30'],
   ['a leap day', '2028-02-28', 2, '2028-03-01'],
