@@ -1,5 +1,5 @@
 import { cycleOverview, type CycleOverview } from '@tidewren/core';
-import { createContext, useMemo, type ReactNode } from 'react';
+import { createContext, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { logsBetween } from '../store';
 import { useRecords } from './useAccount';
 import { useRequiredContext } from './useRequiredContext';
@@ -14,7 +14,8 @@ export function OverviewProvider({ children }: { children: ReactNode }) {
   const today = useToday();
   const profile = useRecords(records => records.profile);
   const periods = useRecords(records => records.periods);
-  const logs = useRecords(records => records.logs);
+  // A save shows at once; the patterns that it changes can follow a moment later.
+  const logs = useDeferredValue(useRecords(records => records.logs));
   const overview = useMemo(
     () =>
       cycleOverview({

@@ -5,6 +5,7 @@ export * from './CardHeading';
 export * from './Chip';
 export * from './Columns';
 export * from './ConfirmSheet';
+export * from './Deferred';
 export * from './ErrorText';
 export * from './FadeIn';
 export * from './FormScrollView';

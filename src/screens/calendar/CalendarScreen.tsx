@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen } from '../../components/ui';
+import { Deferred, IconButton, Screen } from '../../components/ui';
 import { useDates } from '../../hooks/useDates';
 import { useOverview } from '../../hooks/useOverview';
 import { useAddPeriod } from '../periods/PeriodSheet';
@@ -21,7 +21,9 @@ export function CalendarScreen() {
       action={<IconButton glyph={Plus} label={t('periods.add')} onPress={addPeriod} />}
     >
       <MonthCard />
-      <PeriodList />
+      <Deferred>
+        <PeriodList />
+      </Deferred>
     </Screen>
   );
 }

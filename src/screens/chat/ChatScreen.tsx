@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
-import { IconButton, ScreenFrame, useOpenSheet } from '../../components/ui';
+import { Deferred, IconButton, ScreenFrame, Stack, useOpenSheet } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { Banner } from './components/Banner';
 import { ChatMenu } from './components/ChatMenu';
@@ -31,7 +31,11 @@ export function ChatScreen() {
       }
     >
       <Banner />
-      <MessageList conversation={conversation} />
+      <Stack fill>
+        <Deferred>
+          <MessageList conversation={conversation} />
+        </Deferred>
+      </Stack>
       <Composer conversation={conversation} />
     </ScreenFrame>
   );

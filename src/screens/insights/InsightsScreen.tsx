@@ -3,7 +3,7 @@ import { CYCLES_FOR_PATTERNS, type SymptomCounts } from '@tidewren/core';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
-import { IconButton, LinkRow, ListCard, Notice, Screen } from '../../components/ui';
+import { Deferred, IconButton, LinkRow, ListCard, Notice, Screen } from '../../components/ui';
 import { useOverview } from '../../hooks/useOverview';
 import { HealthAverages } from '../health/HealthAverages';
 import { BeforePeriod } from './components/BeforePeriod';
@@ -33,10 +33,12 @@ export function InsightsScreen() {
       title={t('common.tabs.Insights')}
       action={<IconButton {...summaryLink} />}
     >
-      {counts ? <WithPatterns counts={counts} /> : <BeforePatterns />}
-      <ListCard>
-        <LinkRow {...summaryLink} hint={t('summary.openHint')} />
-      </ListCard>
+      <Deferred>
+        {counts ? <WithPatterns counts={counts} /> : <BeforePatterns />}
+        <ListCard>
+          <LinkRow {...summaryLink} hint={t('summary.openHint')} />
+        </ListCard>
+      </Deferred>
     </Screen>
   );
 }

@@ -1,15 +1,15 @@
 import { addEntries, entriesOf, LIMITS, NO_ENTRIES, toStorableText } from '@tidewren/core';
-import type { DailyLog, Day, LogEntries, SymptomId } from '@tidewren/core';
+import type { DailyLog, Day, LogEntries } from '@tidewren/core';
 import { dequal } from 'dequal';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { createStore } from 'zustand';
 import { ConfirmSheet, useOpenSheet, useSheet, useToast } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
 import { logOn } from '../../store';
 import { useFlowOffer } from '../periods/useFlowOffer';
-import { toggled } from './toggled';
 
 export interface LogFormOptions {
   date: Day;
@@ -35,28 +35,14 @@ export function useLogForm({ date: firstDate, proposal }: LogFormOptions) {
 
   function formFor(day: Day) {
     const stored = entriesOf(logOn(account.records.getState(), day) ?? NO_ENTRIES);
-    return {
-      date: day,
-      base: stored,
-      entries: proposal ? addEntries(stored, proposal.entries) : stored,
-    };
+    const shown = proposal ? addEntries(stored, proposal.entries) : stored;
+    return { date: day, base: stored, draft: createStore(() => shown) };
   }
-  const [{ date, base, entries }, setForm] = useState(() => formFor(firstDate));
-  const hasChanges = !dequal(tidied(entries), tidied(base));
-
-  const change = useCallback((changes: Partial<LogEntries>) => {
-    setForm(form => ({ ...form, entries: { ...form.entries, ...changes } }));
-  }, []);
-
-  const toggleSymptom = useCallback((id: SymptomId) => {
-    setForm(form => ({
-      ...form,
-      entries: { ...form.entries, symptomIds: toggled(form.entries.symptomIds, id) },
-    }));
-  }, []);
+  const [{ date, base, draft }, setForm] = useState(() => formFor(firstDate));
+  const hasChanges = () => !dequal(tidied(draft.getState()), tidied(base));
 
   function askIfUnsaved(leave: () => void) {
-    if (!hasChanges) {
+    if (!hasChanges()) {
       leave();
       return;
     }
@@ -74,7 +60,8 @@ export function useLogForm({ date: firstDate, proposal }: LogFormOptions) {
   }
 
   function save() {
-    if (hasChanges) {
+    const entries = tidied(draft.getState());
+    if (hasChanges()) {
       account.saveLog(date, tidied(entries), proposal?.source ?? 'manual', base);
       haptics.success();
       toast({ message: t('log.saved') });
@@ -88,12 +75,7 @@ export function useLogForm({ date: firstDate, proposal }: LogFormOptions) {
 
   return {
     date,
-    entries,
-    /** The symptoms that the day had when it was opened. */
-    savedSymptoms: base.symptomIds,
-    isNoteTooLong: entries.note.length > LIMITS.noteLength,
-    change,
-    toggleSymptom,
+    draft,
     save,
     dismiss: () => askIfUnsaved(close),
     goToDay: (day: Day) => askIfUnsaved(() => setForm(formFor(day))),

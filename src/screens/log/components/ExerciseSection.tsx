@@ -1,20 +1,18 @@
 import { EXERCISE_TYPES, LIMITS, type Exercise } from '@tidewren/core';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, IconButton, ListCard, ListRow, Row, Section, Stepper } from '../../../components/ui';
-import type { SectionProps } from './sectionProps';
+import { useEntry } from '../draft';
 
 const USUAL_MINUTES = 30;
 const MINUTES = { min: 0, max: LIMITS.exerciseMinutes };
 
-export const ExerciseSection = memo(({ exercise, onChange }: SectionProps<'exercise'>) => {
+export function ExerciseSection() {
   const { t } = useTranslation();
+  const [exercise, setExercise] = useEntry('exercise');
   const replaceAt = (index: number, replacement: Exercise[]) =>
-    onChange({
-      exercise: [...exercise.slice(0, index), ...replacement, ...exercise.slice(index + 1)],
-    });
+    setExercise([...exercise.slice(0, index), ...replacement, ...exercise.slice(index + 1)]);
 
   return (
     <Section title={t('log.exercise')}>
@@ -25,7 +23,7 @@ export const ExerciseSection = memo(({ exercise, onChange }: SectionProps<'exerc
             label={type}
             glyph={Plus}
             disabled={exercise.length >= LIMITS.itemsPerDay}
-            onPress={() => onChange({ exercise: [...exercise, { type, minutes: USUAL_MINUTES }] })}
+            onPress={() => setExercise([...exercise, { type, minutes: USUAL_MINUTES }])}
           />
         ))}
       </Row>
@@ -55,4 +53,4 @@ export const ExerciseSection = memo(({ exercise, onChange }: SectionProps<'exerc
       )}
     </Section>
   );
-});
+}

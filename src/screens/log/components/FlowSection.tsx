@@ -1,10 +1,9 @@
 import { FLOWS } from '@tidewren/core';
 import CircleSmall from 'lucide-react-native/icons/circle-small';
 import Droplet from 'lucide-react-native/icons/droplet';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, OptionTiles, Row, Section } from '../../../components/ui';
-import type { SectionProps } from './sectionProps';
+import { useEntry } from '../draft';
 
 const DROPS = {
   spotting: [CircleSmall],
@@ -13,8 +12,9 @@ const DROPS = {
   heavy: [Droplet, Droplet, Droplet],
 };
 
-export const FlowSection = memo(({ flow, onChange }: SectionProps<'flow'>) => {
+export function FlowSection() {
   const { t } = useTranslation();
+  const [flow, setFlow] = useEntry('flow');
   const options = FLOWS.map(value => ({
     value,
     label: t(`catalog.flows.${value}`),
@@ -33,8 +33,8 @@ export const FlowSection = memo(({ flow, onChange }: SectionProps<'flow'>) => {
         tone="menstrual"
         options={options}
         chosen={flow}
-        onChoose={value => onChange({ flow: value === flow ? null : value })}
+        onChoose={value => setFlow(value === flow ? null : value)}
       />
     </Section>
   );
-});
+}

@@ -1,13 +1,13 @@
 import { LIMITS } from '@tidewren/core';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, TextField } from '../../../components/ui';
-import type { SectionProps } from './sectionProps';
+import { useEntry } from '../draft';
 
 /** Each meal is a field, and a blank one follows, so there is no Add button to forget. */
-export const MealsSection = memo(({ meals, onChange }: SectionProps<'meals'>) => {
+export function MealsSection() {
   const { t } = useTranslation();
+  const [meals, setMeals] = useEntry('meals');
   const needsBlank = meals.at(-1) !== '' && meals.length < LIMITS.itemsPerDay;
   const fields = needsBlank ? [...meals, ''] : meals;
   return (
@@ -21,11 +21,9 @@ export const MealsSection = memo(({ meals, onChange }: SectionProps<'meals'>) =>
           maxLength={LIMITS.labelLength}
           enterKeyHint="done"
           value={meal}
-          onChangeText={text =>
-            onChange({ meals: fields.map((other, at) => (at === index ? text : other)) })
-          }
+          onChangeText={text => setMeals(fields.map((other, at) => (at === index ? text : other)))}
         />
       ))}
     </Section>
   );
-});
+}

@@ -1,10 +1,10 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section, TextField } from '../../../components/ui';
-import type { SectionProps } from './sectionProps';
+import { useEntry } from '../draft';
 
-export const NoteSection = memo(({ note, onChange }: SectionProps<'note'>) => {
+export function NoteSection() {
   const { t } = useTranslation();
+  const [note, setNote] = useEntry('note');
   return (
     <Section title={t('catalog.note')}>
       <TextField
@@ -12,8 +12,8 @@ export const NoteSection = memo(({ note, onChange }: SectionProps<'note'>) => {
         label={t('catalog.note')}
         placeholder={t('log.notePlaceholder')}
         value={note}
-        onChangeText={text => onChange({ note: text })}
+        onChangeText={setNote}
       />
     </Section>
   );
-});
+}

@@ -1,26 +1,30 @@
-import { SYMPTOMS, type SymptomCategory, type SymptomId } from '@tidewren/core';
+import { SYMPTOMS, type SymptomCategory } from '@tidewren/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Section, Text, Touchable } from '../../../components/ui';
-import { SymptomChips, type SymptomChoice } from './SymptomChips';
+import { useDraft } from '../draft';
+import { SymptomChips } from './SymptomChips';
 
 const SHOWN_AT_FIRST = 6;
 
-interface Props extends SymptomChoice {
-  category: SymptomCategory;
-  /** These stay in view when unticked, so that a slip can be undone. */
-  saved: SymptomId[];
-}
-
-export function SymptomCategorySection({ category, saved, ...choice }: Props) {
+export function SymptomCategorySection({ category }: { category: SymptomCategory }) {
   const { t } = useTranslation();
   const [isExpanded, setExpanded] = useState(false);
   const title = t(`catalog.categories.${category}`);
   const all = SYMPTOMS.filter(symptom => symptom.category === category).map(symptom => symptom.id);
-  const shown = all.filter(
-    (id, index) =>
-      isExpanded || index < SHOWN_AT_FIRST || saved.includes(id) || choice.chosen.includes(id),
+  // Saved symptoms stay in view when unticked, so that a slip can be undone.
+  const draft = useDraft();
+  const alwaysShown = isExpanded
+    ? all
+    : [...all.slice(0, SHOWN_AT_FIRST), ...draft.getInitialState().symptomIds];
+  const shown = useStore(
+    draft,
+    useShallow(({ symptomIds }) =>
+      all.filter(id => alwaysShown.includes(id) || symptomIds.includes(id)),
+    ),
   );
 
   const showAll = (
@@ -36,7 +40,7 @@ export function SymptomCategorySection({ category, saved, ...choice }: Props) {
   );
   return (
     <Section title={title} aside={shown.length < all.length && showAll}>
-      <SymptomChips ids={shown} {...choice} />
+      <SymptomChips ids={shown} />
     </Section>
   );
 }

@@ -10,12 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { Section, Text, TextField } from '../../../components/ui';
 import { useOverview } from '../../../hooks/useOverview';
 import { SymptomCategorySection } from './SymptomCategorySection';
-import { SymptomChips, type SymptomChoice } from './SymptomChips';
+import { SymptomChips } from './SymptomChips';
 
 /** Offered first until the user has symptoms of their own. */
 const STARTERS: SymptomId[] = ['cramps', 'bloating', 'tired', 'headache', 'happy'];
 
-export function SymptomPicker({ saved, ...choice }: SymptomChoice & { saved: SymptomId[] }) {
+export function SymptomPicker() {
   const { t } = useTranslation();
   const overview = useOverview();
   const [usual] = useState(() => usualSymptomsNow(overview));
@@ -33,14 +33,14 @@ export function SymptomPicker({ saved, ...choice }: SymptomChoice & { saved: Sym
         clearButtonMode="while-editing"
       />
       {query.trim() ? (
-        <SearchResults query={query.trim()} {...choice} />
+        <SearchResults query={query.trim()} />
       ) : (
         <>
           <Section title={t(usual.length > 0 ? 'log.usual' : 'log.starters')}>
-            <SymptomChips ids={usual.length > 0 ? usual : STARTERS} {...choice} />
+            <SymptomChips ids={usual.length > 0 ? usual : STARTERS} />
           </Section>
           {SYMPTOM_CATEGORIES.map(category => (
-            <SymptomCategorySection key={category} category={category} saved={saved} {...choice} />
+            <SymptomCategorySection key={category} category={category} />
           ))}
         </>
       )}
@@ -48,11 +48,11 @@ export function SymptomPicker({ saved, ...choice }: SymptomChoice & { saved: Sym
   );
 }
 
-function SearchResults({ query, ...choice }: SymptomChoice & { query: string }) {
+function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation();
   const matches = searchSymptoms(query);
   return matches.length > 0 ? (
-    <SymptomChips ids={matches} {...choice} />
+    <SymptomChips ids={matches} />
   ) : (
     <Text color="muted">{t('log.noMatch', { query })}</Text>
   );
