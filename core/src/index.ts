@@ -41,7 +41,7 @@ export * from './importing/foundHistory';
 export * from './importing/importError';
 export * from './importing/planImport';
 export * from './importing/readHistory';
-export type { ImportPlace, Skipped, SkipReason } from './importing/skipped';
+export type { ImportPlace, Skipped } from './importing/skipped';
 export type { DayOrder } from './importing/writtenDays';
 export * from './limits';
 export * from './monthGrid';

@@ -15,7 +15,7 @@ export interface Habits {
   stressChance: number;
 }
 
-export const STEADY_SYMPTOMS: Habits['symptoms'] = {
+const STEADY_SYMPTOMS: Habits['symptoms'] = {
   menstrual: { cramps: 88, tired: 66, back_pain: 35, bloating: 40, pain_relief: 25, headache: 15 },
   follicular: { energetic: 60, happy: 35, focused: 25, slept_well: 20, tired: 10 },
   ovulatory: { energetic: 68, discharge_egg_white: 65, confident: 35, ovulation_pain: 20 },

@@ -3,8 +3,6 @@ export type { SyncState } from '../sync/syncStore';
 export type { Write } from '../sync/writes';
 export type { Account } from './account';
 export { createStores, type Stores } from './createStores';
-export type { DeviceState } from './device';
-export type { Preferences } from './preferences';
 export { buildExport } from './records/buildExport';
 export { allLogs, isFromHealth, logOn, logsBetween, type RecordsState } from './records/records';
 export type { SessionState } from './session/sessionStore';

@@ -4,7 +4,7 @@ import type { Cycle } from './cycles';
 import type { Estimate } from './estimate';
 
 export const LONGEST_USUAL_PERIOD = 7;
-export const LARGEST_USUAL_SPREAD = 9;
+const LARGEST_USUAL_SPREAD = 9;
 const DAYS_WITHOUT_PERIOD = 90;
 
 export const usualCycleRange = (ageBand: AgeBand) => ({

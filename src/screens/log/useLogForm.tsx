@@ -81,5 +81,3 @@ export function useLogForm({ date: firstDate, proposal }: LogFormOptions) {
     goToDay: (day: Day) => askIfUnsaved(() => setForm(formFor(day))),
   };
 }
-
-export type LogForm = ReturnType<typeof useLogForm>;
