@@ -18,11 +18,22 @@ const distinctLetters = (word: string) => [...new Set(word)].sort().join('');
 /** Roughly how a word sounds: "nausious" and "nauseous" are both "ns". */
 const consonants = (word: string) => word.replace(/[aeiouyh]/g, '').replace(/(.)\1+/g, '$1');
 
+/** Each takes a slip to explain, and counting them is far cheaper than measuring the distance. */
+function lettersMissingFrom(word: string, other: string): number {
+  let count = 0;
+  for (const letter of other) {
+    count += word.includes(letter) ? 0 : 1;
+  }
+  return count;
+}
+
 function isSlipFor(typed: string, word: string, tolerance: Tolerance): boolean {
   const mostSlips = typed.length < tolerance.twoSlips ? 1 : 2;
   const isWorthMeasuring =
     Math.abs(typed.length - word.length) <= mostSlips &&
-    (typed[1] === word[1] || typed[typed.length - 1] === word[word.length - 1]);
+    (typed[1] === word[1] || typed[typed.length - 1] === word[word.length - 1]) &&
+    lettersMissingFrom(word, typed) <= mostSlips &&
+    lettersMissingFrom(typed, word) <= mostSlips;
   const slips = isWorthMeasuring ? levenshtein(typed, word).steps : Infinity;
   if (slips > mostSlips) {
     return false;

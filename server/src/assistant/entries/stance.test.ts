@@ -76,3 +76,17 @@ it('keeps what another person does to the user', () => {
 it('takes a hedged report for a report', () => {
   expect(read('flow is on the lighter end')).toEqual([{ date: TODAY, flow: 'light' }]);
 });
+
+it.each(["the sea's very calm", "the weather's been miserable"])(
+  'proposes nothing for what is said of a thing: %s',
+  message => {
+    expect(read(message)).toEqual([]);
+  },
+);
+
+it.each(['could my period come early', 'how accurate is a negative test'])(
+  'knows a question without its question mark: %s',
+  message => {
+    expect(read(message)).toEqual([]);
+  },
+);

@@ -28,6 +28,18 @@ function isAboutAThing({ terms }: Clause): boolean {
   );
 }
 
+/** "the sea's very calm", but not "my mind's very calm". */
+function belongsToAThing({ terms }: Clause): boolean {
+  const ownerAt = terms.findIndex(term => term.words[0]?.hasApostropheS);
+  return (
+    ownerAt > 0 &&
+    says(terms.slice(0, 1), 'the', 'that', 'our') &&
+    terms.slice(1, ownerAt + 1).every(isUnknown) &&
+    terms.some(isBodily) &&
+    !has(terms, 'self', 'feel', 'my', 'comma')
+  );
+}
+
 /** "Emma threw up", "the meeting ran for an hour" */
 function isDoneByAnother({ terms }: Clause): boolean {
   const [first, ...rest] = terms.filter(term => !is(term, 'day'));
@@ -74,7 +86,11 @@ function involvesUser({ terms }: Clause): boolean {
 export function hasOtherSubject(clause: Clause): boolean {
   const subject = headOf({ ...clause, terms: clause.terms.filter(term => !is(term, 'day')) });
   const isOther =
-    is(subject, 'person') || isDoneByAnother(clause) || isAboutAThing(clause) || isOffTopic(clause);
+    is(subject, 'person') ||
+    isDoneByAnother(clause) ||
+    isAboutAThing(clause) ||
+    belongsToAThing(clause) ||
+    isOffTopic(clause);
   return isOther && !involvesUser(clause);
 }
 

@@ -12,11 +12,16 @@ import {
 /** A token in its plain form. */
 export interface Word extends Token {
   isCapitalised: boolean;
+  /** Whether it was written with the ending of "the sea's calm" or "Emma's cramps". */
+  hasApostropheS: boolean;
   /** Everything that stands for this word in a phrase. */
   keys: string[];
 }
 
 type Speller = (typed: string) => string[];
+
+/** Mending is the dearest step, so only this many words at the start of a message get it. */
+const MOST_SPELL_CHECKED = 120;
 
 function isCapitalisedIn(message: string, { start, end }: Token): boolean {
   const written = message.slice(start, end);
@@ -54,7 +59,8 @@ function plainTokens(message: string, correctionsOf: Speller): Token[] {
       isCapitalisedIn(message, token) &&
       (BEFORE_NAME.has(all[index - 1]?.text ?? '') || AFTER_NAME.has(all[index + 1]?.text ?? ''));
     const texts = writtenOut(token.text);
-    return (isName ? texts : texts.flatMap(mended)).map(text => ({ ...token, text }));
+    const isLeftAsTyped = isName || index >= MOST_SPELL_CHECKED;
+    return (isLeftAsTyped ? texts : texts.flatMap(mended)).map(text => ({ ...token, text }));
   });
 }
 
@@ -135,6 +141,7 @@ export const toWords = (message: string, correctionsOf: Speller): Word[] =>
         ...placeholdersOf(text),
         ...(isCapitalised ? ['#name'] : []),
       ];
-      return { ...token, text, isCapitalised, keys };
+      const hasApostropheS = /['’]s$/.test(message.slice(token.start, token.end));
+      return { ...token, text, isCapitalised, hasApostropheS, keys };
     },
   );

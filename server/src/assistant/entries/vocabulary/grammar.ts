@@ -12,7 +12,8 @@ const PERSON = anyOf(
     someone, eldest, youngest, pupil, pupils, tutor, landlord, landlady, customer,
     stranger, lad, bloke, man, boy, boys, granddaughter, grandson, stepmum, stepdaughter,
     stepsister, sibling, sisters, daughters, colleagues, coworkers, mates, nana, missus, spouse,
-    hamster, rabbit, horse, character, heroine, therapist, midwife, lodger, team`,
+    hamster, rabbit, horse, character, heroine, therapist, midwife, lodger, team, twins,
+    brothers, sons, cousins, neighbours, neighbors, goddaughter, godson, vet, trainer, player`,
 );
 
 /** Words that join clauses, or set something apart from the rest of one. */

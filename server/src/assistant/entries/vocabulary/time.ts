@@ -44,7 +44,7 @@ export const DAY_PHRASES = {
     in teens|twenties|thirties|youth|childhood|lockdown,
     back in|at uni|university|college|school|day, back then|when, during puberty|lockdown|pregnancy,
     in high|secondary|primary school, decade|decades ago, once upon time, at age #, as girl|student,
-    last term|semester`,
+    last term|semester, childhood, until i was #, before i had kids|children`,
 };
 
 export const DURATION_PHRASES = {
