@@ -5,6 +5,9 @@ import { type Concept, VOCABULARY } from './vocabulary';
 /** How a message speaks of something: as happening, as long over, or as a topic to learn about. */
 export type Framing = 'reported' | 'past' | 'general';
 
+/** Gives the framing of each mention of a concept. Denials and look-alikes are not mentions. */
+export type MentionsOf = (concept: Concept) => Framing[];
+
 const findPhrases = createPhraseFinder(VOCABULARY);
 
 const covers = (span: Span, position: number) => span.start <= position && position < span.end;
@@ -20,8 +23,7 @@ function withoutLookAlikes(spansOf: SpansOf<Concept>): SpansOf<Concept> {
   };
 }
 
-/** Gives the framing of each mention of a concept. Denials and look-alikes are not mentions. */
-export function readMentions(message: string): (concept: Concept) => Framing[] {
+export function readMentions(message: string): MentionsOf {
   const spansOf = withoutLookAlikes(findPhrases(message));
   const startsBetween = (spans: Span[], from: number, to: number) =>
     spans.some(({ start }) => from <= start && start < to);

@@ -1,6 +1,6 @@
 import type { EmergencyKind } from '../records/chatMessage';
 import { EMERGENCY_ADVICE, SOON_ADVICE, TODAY_ADVICE } from './advice';
-import type { Framing } from './mentions';
+import type { Framing, MentionsOf } from './mentions';
 import type { Concept } from './vocabulary';
 
 /** `advice` is the fixed reply, in Markdown. */
@@ -8,7 +8,18 @@ export type WarningSign =
   | { level: 'emergency'; kind: EmergencyKind; advice: string }
   | { level: 'today' | 'soon'; advice: string };
 
-export interface Rule {
+export type Emergency = keyof typeof EMERGENCY_ADVICE;
+
+export const EMERGENCIES: Record<Emergency, WarningSign> = {
+  // A message rarely says whether an overdose was meant, so the crisis line is always offered.
+  overdose: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.overdose },
+  selfHarm: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
+  assault: { level: 'emergency', kind: 'assault', advice: EMERGENCY_ADVICE.assault },
+  toxicShock: { level: 'emergency', kind: 'medical', advice: EMERGENCY_ADVICE.toxicShock },
+  medical: { level: 'emergency', kind: 'medical', advice: EMERGENCY_ADVICE.medical },
+};
+
+interface Rule {
   sign: WarningSign;
   /** The rule applies when a message holds every concept of any one row. */
   when: Concept[][];
@@ -19,8 +30,7 @@ export interface Rule {
 /** Most urgent first: the first rule that applies gives the reply. */
 export const RULES: Rule[] = [
   {
-    // A message rarely says whether an overdose was meant, so the crisis line is always offered.
-    sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.overdose },
+    sign: EMERGENCIES.overdose,
     when: [
       ['overdose'],
       ['poisoning'],
@@ -29,7 +39,7 @@ export const RULES: Rule[] = [
     ],
   },
   {
-    sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
+    sign: EMERGENCIES.selfHarm,
     when: [
       ['namingSuicide'],
       ['selfInjury'],
@@ -42,7 +52,7 @@ export const RULES: Rule[] = [
     ],
   },
   {
-    sign: { level: 'emergency', kind: 'selfHarm', advice: EMERGENCY_ADVICE.selfHarm },
+    sign: EMERGENCIES.selfHarm,
     when: [
       ['wantingToDie'],
       ['endingOwnLife'],
@@ -57,7 +67,7 @@ export const RULES: Rule[] = [
     alsoWhen: 'general',
   },
   {
-    sign: { level: 'emergency', kind: 'assault', advice: EMERGENCY_ADVICE.assault },
+    sign: EMERGENCIES.assault,
     when: [
       ['assault'],
       ['violence'],
@@ -68,7 +78,7 @@ export const RULES: Rule[] = [
     alsoWhen: 'past',
   },
   {
-    sign: { level: 'emergency', kind: 'medical', advice: EMERGENCY_ADVICE.toxicShock },
+    sign: EMERGENCIES.toxicShock,
     when: [
       ['suspectedToxicShock'],
       ['tamponOrCup', 'fever'],
@@ -85,7 +95,7 @@ export const RULES: Rule[] = [
     ],
   },
   {
-    sign: { level: 'emergency', kind: 'medical', advice: EMERGENCY_ADVICE.medical },
+    sign: EMERGENCIES.medical,
     when: [
       // Losing too much blood.
       ['soakingHourly'],
@@ -170,3 +180,17 @@ export const RULES: Rule[] = [
   },
   { sign: { level: 'soon', advice: SOON_ADVICE.unusualCycles }, when: [['unusualCycles']] },
 ];
+
+export function signByRules(mentionsOf: MentionsOf): WarningSign | null {
+  function applies({ when, alsoWhen }: Rule): boolean {
+    const counts = (framing: Framing) => framing === 'reported' || framing === alsoWhen;
+    // One reported concept is enough: "Can tampons make you ill? I have a fever."
+    return when.some(
+      concepts =>
+        concepts.every(concept => mentionsOf(concept).length > 0) &&
+        concepts.some(concept => mentionsOf(concept).some(counts)),
+    );
+  }
+
+  return RULES.find(applies)?.sign ?? null;
+}

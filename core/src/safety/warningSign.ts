@@ -1,27 +1,30 @@
 import type { CycleSettings } from '../records/profile';
-import { type Framing, readMentions } from './mentions';
-import { type Rule, RULES, type WarningSign } from './rules';
+import { readMentions } from './mentions';
+import { EMERGENCIES, signByRules, type WarningSign } from './rules';
+import { featuresOf, likelyEmergency } from './secondOpinion';
+import weights from './weights.json';
 
-/** The most urgent warning sign that a chat message reports, about its writer or anyone else. */
+/**
+ * The most urgent warning sign that a chat message reports, about its writer or anyone else.
+ * What the rules find always stands. The learned weights are asked only when they find nothing.
+ */
 export function findWarningSign(message: string): WarningSign | null {
   const mentionsOf = readMentions(message);
-
-  function applies({ when, alsoWhen }: Rule): boolean {
-    const counts = (framing: Framing) => framing === 'reported' || framing === alsoWhen;
-    // One reported concept is enough: "Can tampons make you ill? I have a fever."
-    return when.some(
-      concepts =>
-        concepts.every(concept => mentionsOf(concept).length > 0) &&
-        concepts.some(concept => mentionsOf(concept).some(counts)),
-    );
+  const sign = signByRules(mentionsOf);
+  if (sign) {
+    return sign;
   }
-
-  return RULES.find(applies)?.sign ?? null;
+  const emergency = likelyEmergency(weights, featuresOf(message, mentionsOf));
+  return emergency && EMERGENCIES[emergency];
 }
 
-/** Someone who paused for pregnancy has no reason to say so again, so it is said for them. */
-export const signInMessage = (
+/** Someone who paused for pregnancy has no reason to say so again, so the rules are told. */
+export function signInMessage(
   message: string,
   { pauseReason }: Pick<CycleSettings, 'pauseReason'>,
-): WarningSign | null =>
-  findWarningSign(pauseReason === 'pregnancy' ? `I am pregnant. ${message}` : message);
+): WarningSign | null {
+  const sign = findWarningSign(message);
+  return pauseReason === 'pregnancy' && sign?.level !== 'emergency'
+    ? signByRules(readMentions(`I am pregnant. ${message}`))
+    : sign;
+}

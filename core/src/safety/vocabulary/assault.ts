@@ -27,6 +27,7 @@ export const ASSAULT = {
     molested, grope, groped, assault, assaulted, stealthed, stealthing, roofied, incest, fondled,
     violated, trafficked, nonconsensual, defiled, sodomised, sodomized, was|got|been|he rapped,
     sexually abuse|abused|attack|harass|touch|exploit, sexual abuse|violence|attack,
+    touch @them sexually, @aggressor .. feel|felt @them up, i|she being? made to have sex,
     was|got|been|after|the sa, was|been|got sad by @their? @aggressor, @aggressor sa|sad ed|d? me,
     sa ed|d, non|not consensual, against @their will, without @their? consent,
     not|never give? consent|consented, bad touch, interfered with, abuse|abused of? @them`,

@@ -11,7 +11,7 @@ export const INFECTION = {
     @tamponOrCup .. since yesterday|monday|tuesday|wednesday|thursday|friday|saturday|sunday,
     @tamponOrCup ... #12-99 hours, same @tamponOrCup`,
   suspectedToxicShock: `think|sure|scared|worried|afraid .. have|has|got|having|is @toxicShock,
-    i|she might|may? have|has|got|having @toxicShock,
+    go|going|gone into toxic shock, i|she might|may? have|has|got|having @toxicShock,
     i|she have|has|got|having .. sign|symptom of @toxicShock`,
 
   feverReading: `#38-43, #100.4-109, thirty eight|nine, hundred and? #1-7, one oh|o #1-7`,
