@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import type { ChatMessage, ProposedLog } from '@tidewren/core';
 import axios from 'axios';
 import { delay } from 'es-toolkit/promise';
+import type { Faults } from '../fakeBackend/transport';
 import type { AccountSeed } from '../logins/seedAccount';
 import { aMessage } from './factories';
 import { tap, type } from './gestures';
@@ -27,6 +28,11 @@ export async function say(message: string) {
 
 export const bodiesSentTo = (path: string, { server }: TestPhone) =>
   server.requests.filter(request => request.path === path).map(request => request.body);
+
+export function failOn(path: string, { server }: TestPhone, failure: Faults['failure']) {
+  server.faults.failure = failure;
+  server.faults.appliesTo = request => request.path === path;
+}
 
 /** Has the backend give this reply on a route, in place of its own. */
 export function replaceReply(path: string, { backend }: TestPhone, data: unknown, status = 200) {

@@ -2,7 +2,7 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { ESTIMATE_REMINDER, findArticle } from '@tidewren/core';
 import { range } from 'es-toolkit/math';
 import { Dimensions } from 'react-native';
-import { aReply, holdReplies, openChat, say } from '../../../dev/testing/chatScreen';
+import { aReply, failOn, openChat, say } from '../../../dev/testing/chatScreen';
 import { aMessage, aPeriod } from '../../../dev/testing/factories';
 import { tap, type } from '../../../dev/testing/gestures';
 import { aPhone } from '../../../dev/testing/renderApp';
@@ -38,7 +38,7 @@ describe('Chat', () => {
 
   it('holds the insight back until the history has arrived', async () => {
     const phone = aPhone();
-    holdReplies('/sync', phone);
+    failOn('/sync', phone, 'unreachable');
     await openChat({ periods: [aPeriod('2027-03-01')] }, phone);
     expect(screen.getByText(/personal as soon as it arrives/)).toBeOnTheScreen();
   });

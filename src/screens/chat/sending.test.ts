@@ -5,6 +5,7 @@ import {
   aProposal,
   aReply,
   bodiesSentTo,
+  failOn,
   holdReplies,
   openChat,
   say,
@@ -21,7 +22,7 @@ const announced = jest.mocked(AccessibilityInfo.announceForAccessibility);
 
 async function openChatWithFault(failure) {
   const phone = await openChat();
-  Object.assign(phone.server.faults, { failure, appliesTo: ({ path }) => path === '/chat' });
+  failOn('/chat', phone, failure);
   return phone;
 }
 
