@@ -1,4 +1,4 @@
-import { phaseInsight, suggestedQuestions } from '@tidewren/core';
+import { buildChatContext, phaseInsight, suggestedQuestions } from '@tidewren/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Card, Chip, Icon, Row, Text } from '../../../components/ui';
@@ -16,7 +16,8 @@ export function InsightCard() {
     return null;
   }
   const { title, text } = phaseInsight(overview);
-  const questions = suggestedQuestions(overview).slice(0, QUESTIONS_SHOWN);
+  // A question gets sent, so it must not rest on Health data.
+  const questions = suggestedQuestions(buildChatContext(overview)).slice(0, QUESTIONS_SHOWN);
 
   return (
     <Card>
