@@ -1,32 +1,26 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
+import proxy from '@fastify/http-proxy';
+import staticFiles from '@fastify/static';
+import fastify from 'fastify';
 
-const VITE = path.resolve('node_modules/.bin/vite');
-const OPTIONS = [
-  '--config=dev/preview/vite.config.mts',
-  `--outDir=${path.resolve('node_modules/.cache/preview')}`,
-];
+const BUILD_FOLDER = path.resolve('node_modules/.cache/preview');
 
 export function buildPreview() {
+  const options = [
+    '--config=dev/preview/vite.config.mts',
+    `--outDir=${BUILD_FOLDER}`,
+    '--emptyOutDir',
+  ];
   const env = { ...process.env, NODE_ENV: 'production' };
-  execFileSync(VITE, ['build', '--emptyOutDir', ...OPTIONS], { env, stdio: 'inherit' });
+  execFileSync('node_modules/.bin/vite', ['build', ...options], { env, stdio: 'inherit' });
 }
 
 /** Serves the built preview on a free port, in front of the server at `apiUrl`. */
 export async function servePreview(apiUrl: string) {
-  const vite = spawn(
-    VITE,
-    ['preview', '--host=127.0.0.1', '--port=0', '--logLevel=info', ...OPTIONS],
-    {
-      env: { ...process.env, PREVIEW_API_URL: apiUrl, NO_COLOR: '1', FORCE_COLOR: undefined },
-    },
-  );
-  for await (const line of createInterface(vite.stdout)) {
-    const url = line.match(/http:\/\/[\d.:]+/)?.[0];
-    if (url) {
-      return { url, close: () => vite.kill() };
-    }
-  }
-  throw new Error('The preview did not start.');
+  const site = fastify({ forceCloseConnections: true })
+    .register(staticFiles, { root: BUILD_FOLDER })
+    .register(proxy, { prefix: '/api', upstream: apiUrl });
+  const url = await site.listen({ host: '127.0.0.1', port: 0 });
+  return { url, close: () => site.close() };
 }

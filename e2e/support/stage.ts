@@ -72,7 +72,7 @@ export async function startStage() {
 
     async close() {
       await browser.close();
-      preview.close();
+      await preview.close();
       await server.close();
     },
   };
