@@ -12,6 +12,7 @@ declare global {
   interface Window {
     phone: BrowserPhone;
     setSwitch(name: SwitchName, isOn: boolean): void;
+    imitateTextScale(scale: number): void;
   }
 }
 
@@ -20,6 +21,7 @@ async function launch() {
   const { email, code, textScale = 1, switches = '' } = options;
   const phone = createBrowserPhone(options);
   window.phone = phone;
+  window.imitateTextScale = imitateTextScale;
   window.setSwitch = (name, isOn) => SWITCHES[name].apply(phone, isOn);
 
   if (email && code) {
