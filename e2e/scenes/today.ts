@@ -9,6 +9,11 @@ const loggedToday = aLog(TODAY, {
   exercise: [{ type: 'Walk', minutes: 30 }],
 });
 
+const afterAYear = {
+  periods: [aPeriod('2026-03-01')],
+  profile: { pauseReason: 'afterBirth' as const },
+};
+
 export const todayScenes: Scenes = {
   'today-luteal': { user: { ...steady, logs: [...steady.logs, loggedToday] } },
   'today-no-periods': { user: {} },
@@ -23,6 +28,8 @@ export const todayScenes: Scenes = {
     user: historyOf(0, { cycleLengths: [28, 28, 29, 56], daysSinceLastStart: 7 }),
   },
   'today-paused': { user: { ...steady, profile: { pauseReason: 'hormonalContraception' } } },
+  'today-resuming': { user: afterAYear, steps: taps('Resume estimates') },
+  'today-after-break': { user: afterAYear, steps: taps('Resume estimates', 'Leave it out') },
   'today-how-estimated': { user: steady, steps: taps(/^Next period/) },
   'today-why-reminder': { user: {}, steps: taps(ESTIMATE_REMINDER) },
 };

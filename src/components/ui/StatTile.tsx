@@ -28,6 +28,7 @@ export function StatTile({ label, value, hint }: Stat) {
 const useStyles = themedStyles(colors => ({
   tile: {
     flexGrow: 1,
+    maxWidth: '100%',
     gap: 2,
     paddingVertical: SPACE.md,
     paddingLeft: SPACE.md,

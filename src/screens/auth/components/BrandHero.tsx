@@ -47,6 +47,7 @@ const useStyles = themedStyles(colors => ({
   hero: {
     flexGrow: 1,
     justifyContent: 'center',
+    paddingHorizontal: SPACE.lg,
     paddingBottom: RADIUS.sheet + SPACE.xl,
     overflow: 'hidden',
   },

@@ -7,7 +7,7 @@ import { useOverview } from '../../../hooks/useOverview';
 export function Legend() {
   const { pauseReason, hideFertileWindow } = useOverview();
   return (
-    <Row wrap gap="md">
+    <Row wrap>
       <LegendItem mark="period" />
       {!pauseReason && <LegendItem mark="predicted" />}
       {!pauseReason && !hideFertileWindow && <LegendItem mark="fertile" />}

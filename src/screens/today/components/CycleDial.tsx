@@ -1,39 +1,81 @@
 import { isWithin, type Estimate } from '@tidewren/core';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { Badge, Stack, Text } from '../../../components/ui';
+import { useWindowDimensions } from 'react-native';
+import { Badge, Row, Stack, Text } from '../../../components/ui';
 import { useLargeText } from '../../../hooks/useLargeText';
 import { useOverview } from '../../../hooks/useOverview';
 import { usePhaseName } from '../../../hooks/usePhaseName';
 import { PhaseRing } from './PhaseRing';
 
 const RING_SIZE = 212;
+const SMALL_RING_SIZE = 156;
+
+/** Below this, the full ring would push the period button off the screen. */
+const HEIGHT_FOR_FULL_RING = 720;
+
+interface Props {
+  estimate: Estimate;
+}
 
 /** The ring, with the cycle day and what today is. */
-export function CycleDial({ estimate }: { estimate: Estimate }) {
-  const { t } = useTranslation();
-  const { history, hideFertileWindow } = useOverview();
-  const phaseName = usePhaseName();
+export function CycleDial({ estimate }: Props) {
   const isLargeText = useLargeText();
-  const { phase, status, daysLate, cycleDay, fertileStart, fertileEnd } = estimate;
-  const isFertile = !hideFertileWindow && isWithin(history.today, fertileStart, fertileEnd);
+  const isShortScreen = useWindowDimensions().height < HEIGHT_FOR_FULL_RING;
 
-  const phaseBadge = phase !== 'unknown' && (
-    <Badge tone={phase} label={t('today.phaseEstimate', { phase: phaseName(phase) })} />
-  );
-
+  if (isShortScreen && !isLargeText) {
+    return (
+      <Row>
+        <PhaseRing estimate={estimate} size={SMALL_RING_SIZE}>
+          <CycleDay estimate={estimate} />
+        </PhaseRing>
+        <Stack fill gap="sm" centered>
+          <PhaseBadge estimate={estimate} />
+          <Flags estimate={estimate} />
+        </Stack>
+      </Row>
+    );
+  }
   return (
     <Stack gap="sm" centered>
       <PhaseRing estimate={estimate} size={RING_SIZE}>
-        <Stack centered accessible role="img" aria-label={t('common.cycleDay', { day: cycleDay })}>
-          <Text variant="caption" color="muted">
-            {t('today.cycleDay')}
-          </Text>
-          <Text variant="hero">{cycleDay}</Text>
-        </Stack>
-        {!isLargeText && phaseBadge}
+        <CycleDay estimate={estimate} />
+        {!isLargeText && <PhaseBadge estimate={estimate} />}
       </PhaseRing>
-      {isLargeText && phaseBadge}
+      {isLargeText && <PhaseBadge estimate={estimate} />}
+      <Flags estimate={estimate} />
+    </Stack>
+  );
+}
+
+function CycleDay({ estimate: { cycleDay } }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Stack centered accessible role="img" aria-label={t('common.cycleDay', { day: cycleDay })}>
+      <Text variant="caption" color="muted">
+        {t('today.cycleDay')}
+      </Text>
+      <Text variant="hero">{cycleDay}</Text>
+    </Stack>
+  );
+}
+
+function PhaseBadge({ estimate: { phase } }: Props) {
+  const { t } = useTranslation();
+  const phaseName = usePhaseName();
+  return (
+    phase !== 'unknown' && (
+      <Badge tone={phase} label={t('today.phaseEstimate', { phase: phaseName(phase) })} />
+    )
+  );
+}
+
+function Flags({ estimate: { phase, status, daysLate, fertileStart, fertileEnd } }: Props) {
+  const { t } = useTranslation();
+  const { history, hideFertileWindow } = useOverview();
+  const isFertile = !hideFertileWindow && isWithin(history.today, fertileStart, fertileEnd);
+  return (
+    <>
       {status === 'expectedToday' && <Badge tone="menstrual" label={t('today.expectedToday')} />}
       {phase === 'unknown' && (
         <Text variant="subheading" centered>
@@ -41,6 +83,6 @@ export function CycleDial({ estimate }: { estimate: Estimate }) {
         </Text>
       )}
       {isFertile && <Badge tone="ovulatory" glyph={Flag} label={t('today.inFertileWindow')} />}
-    </Stack>
+    </>
   );
 }

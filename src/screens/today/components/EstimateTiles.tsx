@@ -2,7 +2,6 @@ import type { Estimate } from '@tidewren/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import {
-  Columns,
   Icon,
   Row,
   Stack,
@@ -47,11 +46,11 @@ export function EstimateTiles({ estimate }: { estimate: Estimate }) {
       onPress={() => openSheet(<EstimateSheet estimate={estimate} />)}
     >
       <Stack gap="sm">
-        <Columns>
+        <Row wrap align="stretch">
           {stats.map(stat => (
             <StatTile key={stat.label} {...stat} />
           ))}
-        </Columns>
+        </Row>
         <Row gap="xs" spread>
           <Text variant="caption" weight="semibold" color="brand">
             {confidence}

@@ -8,8 +8,8 @@ const STROKE = 14;
 const MARKER_RADIUS = 10;
 const MARKER_STROKE = 5;
 
-/** Room at each end of an arc for its round cap and a small gap, as a share of the circle. */
-const ARC_INSET = 0.015;
+/** Room at each end of an arc for its round cap and a small gap. */
+const ARC_INSET = 9;
 
 interface Props {
   estimate: Estimate;
@@ -21,6 +21,7 @@ interface Props {
 export function PhaseRing({ estimate, size, children }: Props) {
   const { tones, card } = useColors();
   const radius = size / 2 - MARKER_RADIUS - MARKER_STROKE / 2;
+  const insetTurn = ARC_INSET / (2 * Math.PI * radius);
   const ringDays = Math.max(estimate.cycleLength, estimate.periodLength);
   const todayTurn = Math.min((estimate.cycleDay - 0.5) / ringDays, 1);
 
@@ -41,8 +42,8 @@ export function PhaseRing({ estimate, size, children }: Props) {
         <Svg width={size} height={size}>
           {currentPhaseSpans(estimate).map(({ phase, first, length }) => {
             const daysBefore = daysBetween(estimate.lastStart, first);
-            const from = daysBefore / ringDays + ARC_INSET;
-            const to = (daysBefore + length) / ringDays - ARC_INSET;
+            const from = daysBefore / ringDays + insetTurn;
+            const to = (daysBefore + length) / ringDays - insetTurn;
             const hasBegun = estimate.phase !== 'unknown' && estimate.cycleDay > daysBefore;
             return (
               <G
