@@ -17,7 +17,10 @@ export const health = {
   notAllowed: 'Not allowed',
   maybeNotAllowed: 'Not allowed, or no data yet',
   openSettings: 'Open system settings',
-  whereToAllow: 'To allow access, go to Privacy & Security, then Health, then Tidewren.',
+  access: {
+    title: 'Check what Tidewren may read',
+    message: 'To allow access, go to Privacy & Security, then Health, then Tidewren.',
+  },
   turningOff: 'Turning one off removes its data from Tidewren. Apple Health keeps its own copy.',
   lastSync: 'Last synced {{time}}',
   neverSynced: 'Not synced yet',

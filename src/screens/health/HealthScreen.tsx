@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { HEALTH_TYPES, type HealthType } from '@tidewren/core';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { Button, ListCard, Notice, Screen, Stack, Text } from '../../components/ui';
@@ -42,11 +43,21 @@ export function HealthScreen() {
         )
       }
     >
-      <Notice
-        glyph={Smartphone}
-        title={t('health.intro.title')}
-        message={t('health.intro.message')}
-      />
+      {hasDoubts ? (
+        <Notice
+          glyph={ShieldOff}
+          tone="warning"
+          title={t('health.access.title')}
+          message={t('health.access.message')}
+          actions={[{ label: t('health.openSettings'), onPress: links.openSystemSettings }]}
+        />
+      ) : (
+        <Notice
+          glyph={Smartphone}
+          title={t('health.intro.title')}
+          message={t('health.intro.message')}
+        />
+      )}{' '}
       <Stack gap="sm">
         <ListCard>
           {HEALTH_TYPES.map(type => (
@@ -59,16 +70,9 @@ export function HealthScreen() {
           ))}
         </ListCard>
         <Text variant="caption" color="muted">
-          {t(hasDoubts ? 'health.whereToAllow' : 'health.turningOff')}
+          {t('health.turningOff')}
         </Text>
       </Stack>
-      {hasDoubts && (
-        <Button
-          kind="outline"
-          label={t('health.openSettings')}
-          onPress={links.openSystemSettings}
-        />
-      )}
       {trouble === 'readFailed' && (
         <Notice
           glyph={CircleAlert}

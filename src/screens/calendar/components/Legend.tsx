@@ -7,7 +7,7 @@ import { useOverview } from '../../../hooks/useOverview';
 export function Legend() {
   const { pauseReason, hideFertileWindow } = useOverview();
   return (
-    <Row wrap>
+    <Row wrap gap="md">
       <LegendItem mark="period" />
       {!pauseReason && <LegendItem mark="predicted" />}
       {!pauseReason && !hideFertileWindow && <LegendItem mark="fertile" />}
