@@ -14,8 +14,8 @@ export interface SecondOpinion {
 export const EMERGENCY_NAMES = Object.keys(EMERGENCIES) as Emergency[];
 const CONCEPTS = Object.keys(VOCABULARY) as Concept[];
 
-/** The log-odds at which to alarm. A miss costs more than a false alarm, so they are below even. */
-const ALARM_FROM = -0.25;
+/** The log-odds at which to alarm: when an emergency is as likely as not. */
+const ALARM_FROM = 0;
 
 /** The rules' verdict is no feature: a scorer that has it leans on it, and finds fewer misses. */
 export const featuresOf = (message: string, mentionsOf: MentionsOf): Set<string> =>

@@ -82,7 +82,7 @@ function liesAhead({ clause, meaning, anchor }: Mention, when: When): boolean {
   const isSettingOff =
     !tense && meaning.kind === 'travel' && anchor.words.some(({ text }) => text.endsWith('ing'));
   const isDiaryDate = !tense && meaning.kind !== 'symptom' && says([when.term], 'this');
-  const looksBack = says(clause.terms, 'been', 'had', 'since', 'last', 'past');
+  const looksBack = says(clause.terms, 'been', 'had', 'since', 'last', 'past', 'started', 'ended');
   return (
     is(when.term, 'weekday', 'weekend', 'dayOfMonth') &&
     (tense === 'present' || isSettingOff || isDiaryDate) &&

@@ -4,6 +4,7 @@ import {
   isContent,
   isName,
   REACH,
+  says,
   termsBefore,
   termsBetween,
   type Sense,
@@ -38,8 +39,8 @@ function isPlausible(terms: Term[], { topic, detail, sense }: Link): boolean {
   const gap = termsBetween(terms, topic, detail);
   const strays = gap.filter(isStray);
   const follows = detail.index > topic.index;
-  // In "cramps and a bad day", "bad" belongs to the word after it.
-  const describesNext = follows && isStray(terms[detail.index + 1]);
+  // In "cramps and a bad day", "bad" belongs to the word after it; "13 hours" never does.
+  const describesNext = follows && !says([detail], 'hours') && isStray(terms[detail.index + 1]);
 
   if (gap.length > REACH || has(gap, 'self', 'person', 'because')) {
     return false;

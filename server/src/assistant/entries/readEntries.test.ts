@@ -151,3 +151,15 @@ describe('any message', () => {
     );
   });
 });
+
+it('takes "has ended on Saturday" for the Saturday just gone', () => {
+  expect(readEntries('my period has ended on Saturday', '2027-03-10')).toEqual([
+    { date: '2027-03-06', period: 'ended' },
+  ]);
+});
+
+it('keeps hours of sleep with the sleep, whatever word follows', () => {
+  expect(readEntries('slept for 13 hours straight', '2027-03-10')).toMatchObject([
+    { symptomIds: ['overslept'] },
+  ]);
+});
