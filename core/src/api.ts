@@ -6,7 +6,7 @@ import { chatMessageSchema } from './records/chatMessage';
 import type { ChatMessage, EmergencyKind, ProposedLog } from './records/chatMessage';
 import { dailyLogSchema, logEntriesSchema, type DailyLog } from './records/dailyLog';
 import { textSchema } from './records/fields';
-import { periodSchema, type Period } from './records/period';
+import { isFromHealth, periodSchema, type Period } from './records/period';
 import { cycleSettingsSchema, profileSchema, type Profile } from './records/profile';
 
 /** Every error code that the API answers with, and its HTTP status. */
@@ -89,8 +89,7 @@ export const logWriteSchema = dailyLogSchema.extend({
 });
 export type LogWrite = z.infer<typeof logWriteSchema>;
 
-/** A period made from Apple Health stays on the phone until the user confirms it. */
-export const periodWriteSchema = periodSchema.refine(period => period.source !== 'health', {
+export const periodWriteSchema = periodSchema.refine(period => !isFromHealth(period), {
   path: ['source'],
   error: 'must be "manual" or "chat"',
 });

@@ -1,7 +1,13 @@
-import { periodsFromFlow, type Day, type HealthSample, type PeriodDates } from '@tidewren/core';
+import {
+  isFromHealth,
+  periodsFromFlow,
+  type Day,
+  type HealthSample,
+  type PeriodDates,
+} from '@tidewren/core';
 import { partition } from 'es-toolkit/array';
 import { v4 as uuid } from 'uuid';
-import { isFromHealth, type Account } from '../store';
+import type { Account } from '../store';
 import { healthState } from './state';
 
 /** Makes the phone's Health periods match these flow samples. The user's own are never touched. */

@@ -4,5 +4,5 @@ export type { Write } from '../sync/writes';
 export type { Account } from './account';
 export { createStores, type Stores } from './createStores';
 export { buildExport } from './records/buildExport';
-export { allLogs, isFromHealth, logOn, logsBetween, type RecordsState } from './records/records';
+export { allLogs, logOn, logsBetween, type RecordsState } from './records/records';
 export type { SessionState } from './session/sessionStore';

@@ -7,7 +7,7 @@ import { FLOWS, hasEntries, isPeriodFlow, NO_ENTRIES } from '../records/dailyLog
 import type { Flow, LogEntries } from '../records/dailyLog';
 import { toStorableText } from '../records/fields';
 import { addEntries } from '../records/mergeLog';
-import type { PeriodDates } from '../records/period';
+import { isFromHealth, type PeriodDates } from '../records/period';
 import type {
   FoundHistory,
   FoundLog,
@@ -206,7 +206,7 @@ export class HistoryBuilder {
       const last = kept.at(-1);
       if (!last || lastHeldDay(last.period) < next.period.startDate) {
         kept.push(next);
-      } else if (last.period.source === 'health' && next.period.source !== 'health') {
+      } else if (isFromHealth(last.period) && !isFromHealth(next.period)) {
         this.skipped.add('overlap', last.where, last.period.startDate);
         kept.splice(-1, 1, next);
       } else {

@@ -4,7 +4,7 @@ import type { Day } from '../days';
 import type { ChatMessage } from '../records/chatMessage';
 import { entriesOf, type DailyLog, type LogEntries } from '../records/dailyLog';
 import { addEntries, addMissingEntries } from '../records/mergeLog';
-import type { Period, PeriodDates } from '../records/period';
+import { isFromHealth, type Period, type PeriodDates } from '../records/period';
 import type { FoundHistory, FoundLog, FoundPeriod } from './foundHistory';
 import { SkipList, type Skipped } from './skipped';
 
@@ -30,8 +30,6 @@ export interface ImportPlan {
 
 const SINGLE_VALUES = ['flow', 'contraception', 'stress'] as const;
 const LIMITED_FIELDS = ['exercise', 'meals', 'note'] as const;
-
-const isFromHealth = (period: FoundPeriod) => period.source === 'health';
 
 /** A deleted period stays deleted, so one restored from a backup needs a new id. */
 function withoutId(period: FoundPeriod): FoundPeriod {

@@ -31,3 +31,6 @@ export type Period = z.infer<typeof periodSchema>;
 
 /** What the cycle rules need to know of a period. */
 export type PeriodDates = Omit<Period, 'id' | 'source'>;
+
+/** A period made from Apple Health stays on the phone until the user confirms it. */
+export const isFromHealth = ({ source }: Pick<Period, 'source'>): boolean => source === 'health';

@@ -1,4 +1,4 @@
-import { typicalPeriodFrom, type Day, type Period } from '@tidewren/core';
+import { isFromHealth, typicalPeriodFrom, type Day, type Period } from '@tidewren/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { DayPicker } from '../../components/calendar/DayPicker';
@@ -34,7 +34,7 @@ export function PeriodSheet({ period, picking = 'start' }: Props) {
   const today = useToday();
   const { close } = useSheet();
   const form = usePeriodForm(period, picking);
-  const { startDate, endDate, cycleLeftOut, source } = form.draft;
+  const { startDate, endDate, cycleLeftOut } = form.draft;
   const title = t(form.isNew ? 'periods.add' : 'periods.edit');
 
   return (
@@ -85,7 +85,7 @@ export function PeriodSheet({ period, picking = 'start' }: Props) {
           />
         )}
       </ListCard>
-      {source === 'health' && (
+      {isFromHealth(form.draft) && (
         <Text variant="caption" color="muted">
           {t('periods.fromHealth')}
         </Text>

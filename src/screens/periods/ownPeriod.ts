@@ -1,4 +1,4 @@
-import type { Period, PeriodDates } from '@tidewren/core';
+import { isFromHealth, type Period, type PeriodDates } from '@tidewren/core';
 import { v4 as uuid } from 'uuid';
 
 export const newPeriod = (dates: PeriodDates): Period => ({
@@ -9,4 +9,4 @@ export const newPeriod = (dates: PeriodDates): Period => ({
 
 /** Editing or confirming a period from Apple Health makes it the user's own, and so it syncs. */
 export const ownedByUser = (period: Period): Period =>
-  period.source === 'health' ? { ...period, source: 'manual' } : period;
+  isFromHealth(period) ? { ...period, source: 'manual' } : period;

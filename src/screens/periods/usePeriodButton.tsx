@@ -1,4 +1,11 @@
-import { justEndedPeriod, keepOpen, openPeriod, periodExtent, type Period } from '@tidewren/core';
+import {
+  isFromHealth,
+  justEndedPeriod,
+  keepOpen,
+  openPeriod,
+  periodExtent,
+  type Period,
+} from '@tidewren/core';
 import Droplet from 'lucide-react-native/icons/droplet';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +15,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDates } from '../../hooks/useDates';
 import { useOverview } from '../../hooks/useOverview';
 import { useServices } from '../../hooks/useServices';
-import { isFromHealth } from '../../store';
 import { newPeriod, ownedByUser } from './ownPeriod';
 import { PeriodSheet } from './PeriodSheet';
 

@@ -1,9 +1,9 @@
+import { isFromHealth } from '@tidewren/core';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, useOpenSheet } from '../../components/ui';
 import { useAccount } from '../../hooks/useAccount';
 import { useSession } from '../../hooks/useStores';
-import { isFromHealth } from '../../store';
 
 /** Signs out, after asking if that would lose something that the server has not heard of. */
 export function useSignOut() {

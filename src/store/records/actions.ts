@@ -1,11 +1,11 @@
-import { checkPeriod, entriesOf, NO_ENTRIES, toStorableText } from '@tidewren/core';
+import { checkPeriod, entriesOf, isFromHealth, NO_ENTRIES, toStorableText } from '@tidewren/core';
 import type { ChatMessage, DailyLog, Day, LogEntries } from '@tidewren/core';
 import type { Period, PeriodProblem, SettingsChange } from '@tidewren/core';
 import { dequal } from 'dequal';
 import { v4 as uuid } from 'uuid';
 import type { Clock } from '../../services/clock';
 import type { Replica } from '../../sync/replica';
-import { isFromHealth, logOn, messagesSince } from './records';
+import { logOn, messagesSince } from './records';
 
 const storableEntries = (entries: LogEntries): LogEntries => ({
   ...entriesOf(entries),

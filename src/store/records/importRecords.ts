@@ -1,10 +1,9 @@
-import { findOverlap, LIMITS } from '@tidewren/core';
+import { findOverlap, isFromHealth, LIMITS } from '@tidewren/core';
 import type { ChatMessage, DailyLog, Period } from '@tidewren/core';
 import { chunk, partition } from 'es-toolkit/array';
 import { delay } from 'es-toolkit/promise';
 import type { Replica } from '../../sync/replica';
 import type { Write } from '../../sync/writes';
-import { isFromHealth } from './records';
 
 /** What the importer found, already merged with what the account holds. */
 export interface ImportedRecords {

@@ -1,9 +1,9 @@
-import { findOverlap, monthOf } from '@tidewren/core';
+import { findOverlap, isFromHealth, monthOf } from '@tidewren/core';
 import type { ChatMessage, DailyLog, Period } from '@tidewren/core';
 import { dequal } from 'dequal';
 import { groupBy } from 'es-toolkit/array';
 import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
-import { isFromHealth, type RecordsState } from './records';
+import type { RecordsState } from './records';
 
 /** New versions of records by id, or by day for logs. Null removes one. */
 export type Patch<Item> = Map<string, Item | null>;

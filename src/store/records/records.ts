@@ -35,6 +35,3 @@ export const allLogs = (state: WithLogs): DailyLog[] =>
 /** The messages written at `time` or later. Reads from the end, so older ones cost nothing. */
 export const messagesSince = (messages: ChatMessage[], time: string): ChatMessage[] =>
   takeRightWhile(messages, message => message.createdAt >= time);
-
-/** Such a period stays on the phone. */
-export const isFromHealth = (period: Period): boolean => period.source === 'health';

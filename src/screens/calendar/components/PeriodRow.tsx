@@ -1,4 +1,11 @@
-import { addDays, cycleBetween, periodExtent, type Day, type Period } from '@tidewren/core';
+import {
+  addDays,
+  cycleBetween,
+  isFromHealth,
+  periodExtent,
+  type Day,
+  type Period,
+} from '@tidewren/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,7 +40,7 @@ export function PeriodRow({ period, nextStart }: Props) {
   const length = nextStart ? t('cycleLength', { count: cycle.length }) : t('currentCycle');
   const notes = [
     state === 'autoClosed' && t('notes.autoClosed'),
-    period.source === 'health' && t('notes.health'),
+    isFromHealth(period) && t('notes.health'),
     nextStart && cycle.exclusion && t(`notes.${cycle.exclusion}`),
   ].filter(Boolean);
   const widthOf = (count: number) => `${Math.min(count / FULL_BAR_DAYS, 1) * 100}%` as const;
