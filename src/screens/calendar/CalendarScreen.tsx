@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Deferred, IconButton, Screen } from '../../components/ui';
 import { useDates } from '../../hooks/useDates';
 import { useOverview } from '../../hooks/useOverview';
-import { useAddPeriod } from '../periods/PeriodSheet';
+import { useAddPeriod } from '../periods/useAddPeriod';
 import { MonthCard } from './components/MonthCard';
 import { PeriodList } from './components/PeriodList';
 

@@ -1,4 +1,4 @@
-import { isFromHealth, typicalPeriodFrom, type Day, type Period } from '@tidewren/core';
+import { isFromHealth, type Period } from '@tidewren/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { DayPicker } from '../../components/calendar/DayPicker';
@@ -12,13 +12,10 @@ import {
   SheetTitle,
   SwitchRow,
   Text,
-  useOpenSheet,
   useSheet,
 } from '../../components/ui';
 import { useDates } from '../../hooks/useDates';
-import { useOverview } from '../../hooks/useOverview';
 import { useToday } from '../../hooks/useStores';
-import { newPeriod } from './ownPeriod';
 import { usePeriodForm, type PeriodEdge } from './usePeriodForm';
 
 interface Props {
@@ -92,12 +89,4 @@ export function PeriodSheet({ period, picking = 'start' }: Props) {
       )}
     </Sheet>
   );
-}
-
-/** Opens the editor on a new period of the typical length, from today unless told otherwise. */
-export function useAddPeriod() {
-  const openSheet = useOpenSheet();
-  const { history } = useOverview();
-  return (start: Day = history.today) =>
-    openSheet(<PeriodSheet period={newPeriod(typicalPeriodFrom(start, history))} />);
 }

@@ -2,11 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, useOpenSheet, useToast } from '../../components/ui';
-import { allSamples } from '../../health/samples';
-import { healthState } from '../../health/state';
 import { useAccount } from '../../hooks/useAccount';
 import { useServices } from '../../hooks/useServices';
-import { buildExport } from '../../store';
+import { exportText } from './exportText';
 
 /** Shares what this phone holds, so it needs no connection and includes unsent writes. */
 export function useExport() {
@@ -18,17 +16,12 @@ export function useExport() {
   const isWhole = () => account.sync.getState().hasPulled;
 
   const share = useMutation({
-    mutationFn() {
-      const health = {
-        settings: healthState(account).getState().settings,
-        samples: allSamples(account),
-      };
-      return files.share({
+    mutationFn: () =>
+      files.share({
         name: `tidewren-${clock.today()}${isWhole() ? '' : '-incomplete'}.json`,
         mimeType: 'application/json',
-        text: JSON.stringify(buildExport(account.records.getState(), health)),
-      });
-    },
+        text: exportText(account),
+      }),
     onError: () => toast({ message: t('failed'), isError: true }),
   });
 

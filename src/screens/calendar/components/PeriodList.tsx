@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ListCard, Notice, Section } from '../../../components/ui';
 import { useRecords } from '../../../hooks/useAccount';
-import { useAddPeriod } from '../../periods/PeriodSheet';
+import { useAddPeriod } from '../../periods/useAddPeriod';
 import { PeriodRow } from './PeriodRow';
 
 const PAGE_SIZE = 12;

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, Stack, Statement, Text } from '../../../components/ui';
 import { useSync } from '../../../hooks/useAccount';
 import { useOverview } from '../../../hooks/useOverview';
-import { useAddPeriod } from '../../periods/PeriodSheet';
+import { useAddPeriod } from '../../periods/useAddPeriod';
 import { Downloading } from '../../sync/Downloading';
 import { Tally } from './Tally';
 

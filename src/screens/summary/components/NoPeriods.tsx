@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Statement } from '../../../components/ui';
-import { useAddPeriod } from '../../periods/PeriodSheet';
+import { useAddPeriod } from '../../periods/useAddPeriod';
 
 export function NoPeriods() {
   const { t } = useTranslation();

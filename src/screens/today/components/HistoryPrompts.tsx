@@ -17,7 +17,8 @@ import { Notice, useOpenSheet } from '../../../components/ui';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDates } from '../../../hooks/useDates';
 import { useOverview } from '../../../hooks/useOverview';
-import { PeriodSheet, useAddPeriod } from '../../periods/PeriodSheet';
+import { PeriodSheet } from '../../periods/PeriodSheet';
+import { useAddPeriod } from '../../periods/useAddPeriod';
 import { useSavePeriod } from '../../periods/useSavePeriod';
 
 /** Questions about gaps in the history. Nothing in it changes without an answer. */

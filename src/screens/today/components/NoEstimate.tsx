@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Statement } from '../../../components/ui';
 import { useSync } from '../../../hooks/useAccount';
 import { useOverview } from '../../../hooks/useOverview';
-import { useAddPeriod } from '../../periods/PeriodSheet';
+import { useAddPeriod } from '../../periods/useAddPeriod';
 import { useResumeEstimates } from '../../periods/useResumeEstimates';
 
 /** Stands in for the ring, and says why there is none. */
