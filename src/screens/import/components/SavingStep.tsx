@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileInput from 'lucide-react-native/icons/file-input';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { StatementScreen } from '../../../components/ui';
+import { PercentBar, StatementScreen } from '../../../components/ui';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { themedStyles } from '../../../theme';
+import { useColors } from '../../../theme';
 
 /** Leaving early is fine: the import goes on without this screen. */
 export function SavingStep({ progress, isDone }: { progress: number; isDone: boolean }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'importing' });
-  const styles = useStyles();
+  const colors = useColors();
   const navigation = useNavigation();
   const words = isDone ? 'done' : 'saving';
   const percent = Math.round(progress * 100);
@@ -27,23 +26,18 @@ export function SavingStep({ progress, isDone }: { progress: number; isDone: boo
       }}
     >
       {!isDone && (
-        <View
+        <PercentBar
           accessible
           role="progressbar"
           aria-label={t('saving.title')}
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}
-          style={styles.track}
-        >
-          <View style={[styles.bar, { width: `${percent}%` }]} />
-        </View>
+          percent={percent}
+          color={colors.brand}
+          trackColor={colors.border}
+        />
       )}
     </StatementScreen>
   );
 }
-
-const useStyles = themedStyles(colors => ({
-  track: { alignSelf: 'stretch', borderRadius: 4, backgroundColor: colors.border },
-  bar: { height: 8, borderRadius: 4, backgroundColor: colors.brand },
-}));

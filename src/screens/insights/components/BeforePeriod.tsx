@@ -2,10 +2,9 @@ import { beforePeriodQuestion, typicalBeforePeriod } from '@tidewren/core';
 import type { SymptomCount, SymptomCounts } from '@tidewren/core';
 import { useTranslation } from 'react-i18next';
 import { SYMPTOM_GLYPHS } from '../../../components/entries/symptomGlyphs';
-import { ListCard, Section, Text } from '../../../components/ui';
+import { ListCard, Section, Tally, Text } from '../../../components/ui';
 import { useAskInChat } from '../../../hooks/useAskInChat';
 import { InsightRow } from './InsightRow';
-import { Tally } from './Tally';
 
 const PATTERNS_SHOWN = 5;
 

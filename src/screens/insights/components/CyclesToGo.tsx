@@ -2,12 +2,11 @@ import { CYCLES_FOR_PATTERNS } from '@tidewren/core';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Stack, Statement, Text } from '../../../components/ui';
+import { Button, Card, Stack, Statement, Tally, Text } from '../../../components/ui';
 import { useSync } from '../../../hooks/useAccount';
 import { useOverview } from '../../../hooks/useOverview';
 import { useAddPeriod } from '../../periods/useAddPeriod';
 import { Downloading } from '../../sync/Downloading';
-import { Tally } from './Tally';
 
 /** Stands in for the patterns, and says how many cycles they still need. */
 export function CyclesToGo() {

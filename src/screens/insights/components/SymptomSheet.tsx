@@ -2,12 +2,22 @@ import { CYCLE_PHASES, symptomQuestion } from '@tidewren/core';
 import type { CyclePhase, PhaseShare, SymptomShares } from '@tidewren/core';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EstimateReminder } from '../../../components/EstimateReminder';
-import { Badge, Button, Card, Row, Sheet, Stack, Text, useSheet } from '../../../components/ui';
-import { usePhaseName } from '../../../hooks/usePhaseName';
-import { RADIUS, useColors } from '../../../theme';
+import {
+  Badge,
+  Button,
+  Card,
+  PercentBar,
+  Row,
+  Sheet,
+  Stack,
+  Text,
+  useSheet,
+} from '../../../components/ui';
 import { useAskInChat } from '../../../hooks/useAskInChat';
+import { usePhaseName } from '../../../hooks/usePhaseName';
+import { useColors } from '../../../theme';
 
 /** The counts behind a row of the heatmap, and a question for Chat. */
 export function SymptomSheet({
@@ -63,14 +73,11 @@ function PhaseCount({ phase, share }: { phase: CyclePhase; share: PhaseShare }) 
           {t('count', { days, count: phaseDays })}
         </Text>
       </Row>
-      <View style={[styles.bar, { backgroundColor: tint }]}>
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: shape }]} />
-      </View>
+      <PercentBar percent={percent} color={shape} trackColor={tint} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   name: { maxWidth: '100%' },
-  bar: { height: 8, borderRadius: RADIUS.pill },
 });
