@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { daySchema, proposedLogSchema, type ProposedLog } from '@tidewren/core';
+import { daySchema, proposedLogSchema, sum, type ProposedLog } from '@tidewren/core';
 import { z } from 'zod';
 import { readEntries } from '../../server/src/assistant/entries';
 
@@ -23,7 +23,7 @@ export const logCaseSchema = z.object({ message: z.string(), logs: z.array(label
 function toLabel({ exercise, meals, stress, contraception, ...rest }: ProposedLog): Label {
   return {
     ...rest,
-    ...(exercise && { exerciseMinutes: exercise.reduce((sum, { minutes }) => sum + minutes, 0) }),
+    ...(exercise && { exerciseMinutes: sum(exercise.map(({ minutes }) => minutes)) }),
     ...(meals && { meal: true }),
     ...(stress ? { stress: true } : {}),
     ...(contraception ? { contraception: true } : {}),

@@ -1,7 +1,8 @@
-import type { ChatMessage, DailyLog, ExportFile, Period, Profile } from '@tidewren/core';
+import type { ExportFile, Profile } from '@tidewren/core';
 import axios, { type AxiosInstance } from 'axios';
 import { toExportFile } from '../../server/src/account/rules';
 import { addImportedLog } from '../../server/src/records/rules';
+import type { AccountSeed } from '../logins/seedAccount';
 import { anEmail, aProfile } from '../testing/factories';
 import { createAccounts } from './accounts';
 import { answer } from './routes';
@@ -9,12 +10,8 @@ import { createTransport, type FakeRequest, type Faults } from './transport';
 
 export { CANNED } from './cannedAssistant';
 
-interface Seed {
+interface Seed extends AccountSeed {
   email?: string;
-  profile?: Partial<Profile>;
-  periods?: Period[];
-  logs?: DailyLog[];
-  messages?: ChatMessage[];
 }
 
 export interface FakeBackend {

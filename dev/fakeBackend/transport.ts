@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
+import { delay } from 'es-toolkit';
 import { ApiError } from '../../server/src/apiError';
 
 export interface FakeRequest {
@@ -68,7 +69,7 @@ export const createTransport =
     const networkError = () => new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 
     if (delayMs > 0) {
-      await new Promise<void>(resolve => setTimeout(resolve, Math.min(delayMs, timeout)));
+      await delay(Math.min(delayMs, timeout));
     }
     if (failure === 'timeout' || delayMs >= timeout) {
       throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config);

@@ -1,4 +1,5 @@
 import { addDays, daysBetween, isDay, type Day } from '../days';
+import { sum } from '../statistics';
 import { ImportError } from './importError';
 
 /** How to read 03/05/2024: as 3 May, or as March 5. */
@@ -95,10 +96,7 @@ export const isWrittenDay = (text: string): boolean =>
 /** The days from each date to the next, summed. Read in the wrong order, dates leap by months. */
 function totalLeap(dates: string[], order: DayOrder): number {
   const days = dates.flatMap(date => readWrittenDay(date, order) ?? []);
-  return days.reduce(
-    (sum, day, index) => sum + Math.abs(daysBetween(days[index - 1] ?? day, day)),
-    0,
-  );
+  return sum(days.map((day, index) => Math.abs(daysBetween(days[index - 1] ?? day, day))));
 }
 
 type DatesByOrder = Record<DayOrder | 'either', string[]>;

@@ -12,7 +12,7 @@ export const symptomIdSchema = z.enum(SYMPTOM_IDS, 'must be a symptom from the c
 
 const labelSchema = textSchema(LIMITS.labelLength);
 
-export const exerciseSchema = z.object({
+const exerciseSchema = z.object({
   type: labelSchema,
   /** 0 when the user did not say how long. */
   minutes: z.int().min(0).max(LIMITS.exerciseMinutes),

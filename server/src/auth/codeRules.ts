@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@tidewren/core';
+import { sum, type ErrorCode } from '@tidewren/core';
 import { ApiError } from '../apiError';
 import { HOUR, MINUTE } from '../time';
 
@@ -20,7 +20,7 @@ export interface SentCode {
 export const tidyCode = (typed: string): string => typed.replace(/[\s\p{Pd}]/gu, '').toUpperCase();
 
 const ageOf = (code: SentCode, now: Date) => now.getTime() - code.sentAt.getTime();
-const wrongTriesOn = (codes: SentCode[]) => codes.reduce((sum, code) => sum + code.wrongTries, 0);
+const wrongTriesOn = (codes: SentCode[]) => sum(codes.map(code => code.wrongTries));
 const fillsTheHour = (codes: SentCode[]) =>
   codes.length >= MAILS_PER_HOUR || wrongTriesOn(codes) >= TRIES_PER_HOUR;
 

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +21,7 @@ interface Props {
 export function Stepper({ label, value, range, step = 1, spell, onChange, large }: Props) {
   const { t } = useTranslation();
   const move = (change: number) => {
-    const next = Math.min(Math.max(value + change, range.min), range.max);
+    const next = clamp(value + change, range.min, range.max);
     onChange(next);
     AccessibilityInfo.announceForAccessibility(spell(next));
   };

@@ -62,7 +62,7 @@ export function useLogForm({ date: firstDate, proposal }: LogFormOptions) {
   function save() {
     const entries = tidied(draft.getState());
     if (hasChanges()) {
-      account.saveLog(date, tidied(entries), proposal?.source ?? 'manual', base);
+      account.saveLog(date, entries, proposal?.source ?? 'manual', base);
       haptics.success();
       toast({ message: t('log.saved') });
     }

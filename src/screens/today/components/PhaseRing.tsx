@@ -31,8 +31,10 @@ export function PhaseRing({ estimate, size, children }: Props) {
   });
   const arc = (from: number, to: number) => {
     const start = pointAt(from);
+    // SVG draws nothing for an arc whose ends meet.
     const end = pointAt(Math.max(to, from + 0.001));
-    return `M ${start.x} ${start.y} A ${radius} ${radius} 0 ${Number(to - from > 0.5)} 1 ${end.x} ${end.y}`;
+    const largeArcFlag = to - from > 0.5 ? 1 : 0;
+    return `M ${start.x} ${start.y} A ${radius} ${radius} 0 ${largeArcFlag} 1 ${end.x} ${end.y}`;
   };
   const marker = pointAt(todayTurn);
 
