@@ -1,10 +1,11 @@
+import { withToken } from '../testing/apiCalls';
 import { aLog } from '../testing/factories';
 import { createFakeBackend } from '.';
 
 function setUp() {
   const backend = createFakeBackend();
   const { email, token } = backend.seedAccount();
-  const http = backend.http.create({ headers: { Authorization: `Bearer ${token}` } });
+  const http = withToken(backend.http, token);
   const log = aLog('2026-03-01');
   return {
     http,

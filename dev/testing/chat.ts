@@ -5,9 +5,9 @@ import type { LanguageModel } from '../../server/src/assistant/model/languageMod
 import { sampleHistory } from '../logins/sampleHistory';
 import { TEST_LOGINS } from '../logins/testLogins';
 import { anOverview } from './factories';
+import { TODAY } from './today';
 
-/** A Monday. */
-export const TODAY = '2027-03-22';
+export { TODAY };
 
 /** What a phone with these records would send to the assistant. */
 export const aContext = (parts?: Parameters<typeof anOverview>[1]): ChatContext =>

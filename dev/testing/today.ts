@@ -1,4 +1,4 @@
-/** The day that screen tests and journeys run on: a Monday. */
+/** The day that screen tests, assistant tests and journeys run on: a Monday. */
 export const TODAY = '2027-03-22';
 
 /** Local time. */

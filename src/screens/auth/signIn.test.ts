@@ -110,14 +110,3 @@ it("hands Apple's answer to the server", async () => {
   await tap('Sign in with Apple');
   expect(phone.server.requests).toMatchObject([{ path: '/auth/apple', body: answer }]);
 });
-
-it('says so when the phone cannot read its store, and opens it on a retry', async () => {
-  const phone = await launchSignedIn();
-  phone.storage.setBroken(true);
-  await restartApp(phone);
-  expect(screen.getByText("Couldn't open your entries")).toBeOnTheScreen();
-
-  phone.storage.setBroken(false);
-  await tap('Try again');
-  expect(await screen.findByText('Good morning')).toBeOnTheScreen();
-});

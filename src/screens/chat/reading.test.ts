@@ -2,10 +2,11 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { ESTIMATE_REMINDER, findArticle } from '@tidewren/core';
 import { range } from 'es-toolkit/math';
 import { Dimensions } from 'react-native';
-import { aReply, failOn, openChat, say } from '../../../dev/testing/chatScreen';
+import { aReply, openChat, say } from '../../../dev/testing/chatScreen';
 import { aMessage, aPeriod } from '../../../dev/testing/factories';
 import { tap, type } from '../../../dev/testing/gestures';
 import { aPhone } from '../../../dev/testing/renderApp';
+import { failOn } from '../../../dev/testing/routeControls';
 
 const cramps = findArticle('cramps');
 

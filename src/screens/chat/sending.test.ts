@@ -1,18 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '@tidewren/core';
 import { AccessibilityInfo } from 'react-native';
-import {
-  aProposal,
-  aReply,
-  bodiesSentTo,
-  failOn,
-  holdReplies,
-  openChat,
-  say,
-} from '../../../dev/testing/chatScreen';
+import { aProposal, aReply, openChat, say } from '../../../dev/testing/chatScreen';
 import { aMessage, aPeriod } from '../../../dev/testing/factories';
 import { tap, type } from '../../../dev/testing/gestures';
 import { aPhone, restartApp } from '../../../dev/testing/renderApp';
+import { bodiesSentTo, failOn, holdReplies } from '../../../dev/testing/routeControls';
 
 const ANSWER = 'Gentle movement and a heat pad can help.';
 const NO_ANSWER = "Couldn't get an answer. Try again";

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { sampleHealth } from '../../../dev/logins/sampleHealth';
 import { SYSTEM_SETTINGS_URL } from '../../../dev/standIns/links';
+import { say } from '../../../dev/testing/chatScreen';
 import { periodsUpTo } from '../../../dev/testing/factories';
-import { tap, type } from '../../../dev/testing/gestures';
+import { tap } from '../../../dev/testing/gestures';
 import { flowOn, stepsOn, workoutOn } from '../../../dev/testing/healthSamples';
 import { aPhone, launchSignedIn } from '../../../dev/testing/renderApp';
 import { TODAY } from '../../../dev/testing/today';
@@ -119,8 +120,7 @@ it('sends no sample and no Health period in any request', async () => {
   await tap('Cramps');
   await tap('Save');
   await tap('Chat');
-  await type('Message', 'What phase am I in?');
-  await tap('Send');
+  await say('What phase am I in?');
   await phone.returnAt(AN_HOUR_LATER);
 
   await waitFor(() => expect(phone.server.requests.map(({ path }) => path)).toContain('/chat'));

@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { daysFromTo, ESTIMATE_REMINDER, findArticle } from '@tidewren/core';
+import { say } from '../../../dev/testing/chatScreen';
 import { aLog, periodsUpTo } from '../../../dev/testing/factories';
-import { tap, type } from '../../../dev/testing/gestures';
+import { tap } from '../../../dev/testing/gestures';
 import { aPhone, launchSignedIn } from '../../../dev/testing/renderApp';
+import { bodiesSentTo, failOn } from '../../../dev/testing/routeControls';
 
 const cyclesOf = lengths => ({ periods: periodsUpTo('2027-03-01', lengths) });
 
@@ -23,9 +25,8 @@ const spokenChart = () => screen.getByLabelText(/^Chart of cycle lengths/);
 describe('Today, Chat and Insights', () => {
   async function contextSentByChat(phone) {
     await tap('Chat');
-    await type('Message', 'Hello');
-    await tap('Send');
-    return phone.server.requests.find(request => request.path === '/chat').body.context;
+    await say('Hello');
+    return bodiesSentTo('/chat', phone)[0].context;
   }
 
   it('give the same average cycle', async () => {
@@ -66,8 +67,7 @@ describe('before two complete cycles', () => {
 
   it('counts nothing on a new phone until the history arrives', async () => {
     const phone = aPhone();
-    phone.server.faults.failure = 'unreachable';
-    phone.server.faults.appliesTo = request => request.path === '/sync';
+    failOn('/sync', phone, 'unreachable');
     await openInsights(BLOATED, phone);
     expect(screen.getByText('Getting your history')).toBeOnTheScreen();
   });

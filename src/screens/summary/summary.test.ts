@@ -3,6 +3,7 @@ import { ESTIMATE_REMINDER } from '@tidewren/core';
 import { aLog, aPeriod, periodsUpTo } from '../../../dev/testing/factories';
 import { tap } from '../../../dev/testing/gestures';
 import { aPhone, launchSignedIn } from '../../../dev/testing/renderApp';
+import { failOn } from '../../../dev/testing/routeControls';
 
 const periods = periodsUpTo('2027-03-01', [28, 30]);
 const withLog = entries => ({ periods, logs: [aLog('2027-02-10', entries)] });
@@ -27,8 +28,7 @@ it('offers nothing to share before the first period', async () => {
 
 it('offers nothing to share until the whole history has arrived', async () => {
   const phone = aPhone();
-  phone.server.faults.failure = 'unreachable';
-  phone.server.faults.appliesTo = request => request.path === '/sync';
+  failOn('/sync', phone, 'unreachable');
   await launchSignedIn({ periods }, phone);
   await tap('Period started');
   await tap('Insights');

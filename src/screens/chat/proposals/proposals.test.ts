@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '@tidewren/core';
-import { aProposal, openChat, replaceReply, say } from '../../../../dev/testing/chatScreen';
+import { aProposal, openChat, say } from '../../../../dev/testing/chatScreen';
 import { aHistory, aLog, aPeriod } from '../../../../dev/testing/factories';
 import { tap } from '../../../../dev/testing/gestures';
+import { replaceReply } from '../../../../dev/testing/routeControls';
 import { TODAY } from '../../../../dev/testing/today';
 import { planPeriod } from './planPeriod';
 

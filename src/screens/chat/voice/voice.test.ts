@@ -2,9 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { CANNED } from '../../../../dev/fakeBackend';
 import { SYSTEM_SETTINGS_URL } from '../../../../dev/standIns/links';
-import { bodiesSentTo, openChat, replaceReply } from '../../../../dev/testing/chatScreen';
+import { openChat } from '../../../../dev/testing/chatScreen';
 import { tap, type } from '../../../../dev/testing/gestures';
 import { aPhone } from '../../../../dev/testing/renderApp';
+import { bodiesSentTo, replaceReply } from '../../../../dev/testing/routeControls';
 
 /** Presses the microphone button and keeps it down. Returns how to let go. */
 async function hold() {
