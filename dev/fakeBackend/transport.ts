@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
-import { delay } from 'es-toolkit';
+import { delay } from 'es-toolkit/promise';
 import { ApiError } from '../../server/src/apiError';
 
 export interface FakeRequest {

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math';
 import { View, type ViewProps } from 'react-native';
 import { RADIUS, themedStyles } from '../../theme';
 import { Row } from './Stack';

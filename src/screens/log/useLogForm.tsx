@@ -1,4 +1,4 @@
-import { addEntries, entriesOf, LIMITS, NO_ENTRIES, toStorableText } from '@tidewren/core';
+import { addEntries, entriesOf, NO_ENTRIES, toStorableText } from '@tidewren/core';
 import type { DailyLog, Day, LogEntries } from '@tidewren/core';
 import { dequal } from 'dequal';
 import Trash from 'lucide-react-native/icons/trash';
