@@ -1,4 +1,5 @@
 import { symptomNoun } from '../catalog/symptomNouns';
+import type { Cycle } from '../cycle/cycles';
 import type { CyclePhase } from '../cycle/phase';
 import type { CycleOverview } from '../overview';
 import type { SymptomCount, SymptomCounts } from '../patterns/symptomCounts';
@@ -9,7 +10,11 @@ import { spellList } from './wording';
 export type CycleFacts = Pick<
   CycleOverview,
   'estimate' | 'counts' | 'pauseReason' | 'hideFertileWindow'
->;
+> & { cycles: Pick<Cycle, 'length'>[] };
+
+/** With no estimate, this tells someone whose running cycle is left out from a newcomer. */
+export const hasHistory = ({ cycles, counts }: CycleFacts): boolean =>
+  cycles.length > 0 || counts !== null;
 
 export const TOO_LITTLE_HISTORY =
   'There is too little history to show your own patterns yet: that takes two full cycles.';
@@ -28,21 +33,37 @@ export function beforePeriods({ periodsPreceded }: SymptomCount, counts: Symptom
   return `in the five days before ${share} of your last ${counts.cycleCount} periods`;
 }
 
+/** "cramps on 16 of 27 period days and nausea on 14". */
+function typicalCounts(
+  phase: CyclePhase,
+  counts: SymptomCounts,
+  facts: CycleFacts,
+): string | undefined {
+  const [first, second] = typicalIn(phase, counts);
+  return (
+    first &&
+    spellList([
+      `${symptomNoun(first.id)} on ${first.days[phase]} of ${counts.phaseDays[phase]} ${phaseDaysName(phase, facts)}`,
+      ...(second ? [`${symptomNoun(second.id)} on ${second.days[phase]}`] : []),
+    ])
+  );
+}
+
 /** The user's two most typical symptoms in the phase, with their counts. */
 export function typicalInPhaseSentence(phase: CyclePhase, facts: CycleFacts): string {
-  const { counts } = facts;
-  if (!counts) {
+  if (!facts.counts) {
     return TOO_LITTLE_HISTORY;
   }
-  const days = phaseDaysName(phase, facts);
-  const [first, second] = typicalIn(phase, counts);
-  if (!first) {
-    return `Nothing stands out in your logs for ${days} so far.`;
-  }
-  return `You logged ${spellList([
-    `${symptomNoun(first.id)} on ${first.days[phase]} of ${counts.phaseDays[phase]} ${days}`,
-    ...(second ? [`${symptomNoun(second.id)} on ${second.days[phase]}`] : []),
-  ])}.`;
+  const typical = typicalCounts(phase, facts.counts, facts);
+  return typical
+    ? `You logged ${typical}.`
+    : `Nothing stands out in your logs for ${phaseDaysName(phase, facts)} so far.`;
+}
+
+/** What a period that is due or late may bring. */
+export function onceItStartsSentence(facts: CycleFacts): string | undefined {
+  const typical = facts.counts && typicalCounts('menstrual', facts.counts, facts);
+  return typical ? `Once it starts, past periods are a guide: you logged ${typical}.` : undefined;
 }
 
 /** What most reliably comes just before a period, other than what fills the whole luteal phase. */

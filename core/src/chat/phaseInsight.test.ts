@@ -73,3 +73,15 @@ test('never says late while estimates are paused', () => {
 test('invites a first period when there is none', () => {
   expect(onDay(1, { periods: [] }).text).toContain('Log your first period');
 });
+
+test('period symptoms get a lead-in on the day that a period is due', () => {
+  expect(onDay(29, { logs: logsOn([1, 2, 3], 'cramps') }).text).toMatch(
+    /Once it starts, .* cramps on 6 of 10 period days/,
+  );
+});
+
+test('someone whose running cycle is left out is not asked for a first period', () => {
+  const withBreak = [...periods.slice(0, -1), { ...periods.at(-1), cycleLeftOut: true }];
+
+  expect(onDay(300, { periods: withBreak }).text).toContain('when you log your next period');
+});

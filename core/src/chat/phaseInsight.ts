@@ -3,7 +3,8 @@ import type { CyclePhase } from '../cycle/phase';
 import { daysBetween } from '../days';
 import type { PauseReason } from '../records/profile';
 import { ESTIMATE_REMINDER } from '../reminder';
-import { beforePeriodSentence, typicalInPhaseSentence, type CycleFacts } from './patternSentences';
+import { beforePeriodSentence, hasHistory, onceItStartsSentence } from './patternSentences';
+import { typicalInPhaseSentence, type CycleFacts } from './patternSentences';
 import { sentences, spellCount } from './wording';
 
 /** Today's card, and the message that opens Chat. */
@@ -20,6 +21,11 @@ const NO_PERIODS: PhaseInsight = {
   title: 'Getting to know you',
   text: 'Log your first period to start estimates. Add how you feel each day, and after two cycles your own patterns will show here.',
   articleId: 'usual-cycle',
+};
+
+const CYCLE_LEFT_OUT: PhaseInsight = {
+  title: 'No estimate for now',
+  text: 'This cycle is left out of estimates, so they start again when you log your next period. Your earlier cycles are kept.',
 };
 
 const PAUSED: Record<PauseReason, PhaseInsight> = {
@@ -40,8 +46,7 @@ const PAUSED: Record<PauseReason, PhaseInsight> = {
   },
 };
 
-const daysUntilPeriod = ({ cycleLength, cycleDay }: Estimate): number =>
-  cycleLength + 1 - cycleDay;
+const daysUntilPeriod = ({ cycleLength, cycleDay }: Estimate): number => cycleLength + 1 - cycleDay;
 
 function inPhase(phase: CyclePhase, estimate: Estimate, facts: CycleFacts): PhaseInsight {
   const typical = typicalInPhaseSentence(phase, facts);
@@ -89,7 +94,7 @@ function expectedToday(facts: CycleFacts): PhaseInsight {
     title: 'Your period may start today',
     text: sentences(
       "That's an estimate, and a few days either way is common.",
-      typicalInPhaseSentence('menstrual', facts),
+      onceItStartsSentence(facts),
     ),
     articleId: 'phase-menstrual',
   };
@@ -128,7 +133,7 @@ export function phaseInsight(facts: CycleFacts): PhaseInsight {
     return PAUSED[pauseReason];
   }
   if (!estimate) {
-    return NO_PERIODS;
+    return hasHistory(facts) ? CYCLE_LEFT_OUT : NO_PERIODS;
   }
   if (estimate.phase === 'unknown') {
     return estimate.status === 'outOfDate' ? outOfDate(estimate) : late(estimate);

@@ -3,7 +3,7 @@ import type { SymptomId } from '../catalog/symptoms';
 import type { Phase } from '../cycle/phase';
 import { typicalBeforePeriod, typicalIn } from '../patterns/typical';
 import type { PauseReason } from '../records/profile';
-import type { CycleFacts } from './patternSentences';
+import { hasHistory, type CycleFacts } from './patternSentences';
 
 const QUESTION_COUNT = 5;
 const PERSONAL_QUESTION_COUNT = 2;
@@ -46,6 +46,8 @@ const WHILE_PAUSED: Record<PauseReason, string[]> = {
   hormonalContraception: [LATELY, 'Did I log my pill today?', WORKOUT, FOOD, SLEEP],
 };
 
+const WHILE_CYCLE_IS_LEFT_OUT = [LATELY, 'What are my patterns?', WORKOUT, FOOD, SLEEP];
+
 const BEFORE_ANY_PERIOD = [
   'What can you do?',
   'How long is a usual cycle?',
@@ -55,12 +57,13 @@ const BEFORE_ANY_PERIOD = [
 ];
 
 /** Questions for Chat's chips that fit the phase and what the user typically logs in it. */
-export function suggestedQuestions({ estimate, counts, pauseReason }: CycleFacts): string[] {
+export function suggestedQuestions(facts: CycleFacts): string[] {
+  const { estimate, counts, pauseReason } = facts;
   if (pauseReason) {
     return WHILE_PAUSED[pauseReason];
   }
   if (!estimate) {
-    return BEFORE_ANY_PERIOD;
+    return hasHistory(facts) ? WHILE_CYCLE_IS_LEFT_OUT : BEFORE_ANY_PERIOD;
   }
   const phase = estimate.phase === 'unknown' ? 'luteal' : estimate.phase;
   const typical = counts
