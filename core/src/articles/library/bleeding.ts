@@ -85,18 +85,20 @@ export const BLEEDING_ARTICLES: Article[] = [
     id: 'brown-blood',
     title: 'Brown or dark period blood',
     summary:
-      'Brown blood is usually older blood that darkened because it took longer to leave your body. It is common at the start and end of a period, when the flow is slow.',
+      'Period blood can be bright red, pink, brown or nearly black. Brown or black is usually older blood that darkened because it took longer to leave your body. It is common at the start and end of a period, when the flow is slow.',
     tips: [
-      'Blood is often red on heavier days, and pink, brown or nearly black on lighter ones.',
+      'Red is fresh blood, which is common on heavier days.',
       'Color alone says very little about your health.',
     ],
     seekCare:
-      'See a doctor or nurse if it comes between periods or with a bad smell, itching or pain.',
+      'See a doctor or nurse if blood comes between periods or with a bad smell, itching or pain.',
     askedAs: [
       'why is the blood brown',
       'brown discharge',
       'black period blood',
       'dark blood',
+      'why is my period black',
+      'bright red blood',
       'what does period blood color mean',
       'period blood colour',
       'pink or rusty blood',
@@ -122,6 +124,7 @@ export const BLEEDING_ARTICLES: Article[] = [
       'lumps in my period blood',
       'jelly like blobs',
       'chunks in my period',
+      'passing chunks',
       'big clots',
       'thick clumpy blood',
     ],

@@ -135,6 +135,7 @@ export const CONTRACEPTION_ARTICLES: Article[] = [
       'do antibiotics affect the pill',
       'does the pill cause weight gain',
       'does the pill affect mood',
+      'is the pill making me moody',
     ],
     symptomIds: [],
     phases: [],

@@ -17,7 +17,6 @@ export const PREGNANCY_ARTICLES: Article[] = [
       'am I pregnant',
       'could I be pregnant',
       "what are the chances I'm pregnant",
-      'pregnancy scare',
       'can precum get you pregnant',
       'we used the pull out method',
       'is it PMS or early pregnancy symptoms',

@@ -8,9 +8,10 @@ export const PRODUCT_ARTICLES: Article[] = [
     summary:
       'Pads and period underwear catch blood outside your body, while tampons, cups and discs go inside the vagina. The best one is whatever feels comfortable, and pads are often the easiest start.',
     tips: [
-      'Wash your hands before and after, and change pads every few hours.',
+      'Wash your hands before and after, change pads every few hours, and clean a cup as its leaflet says.',
       'You can use tampons from your first period. Relax, follow the leaflet, and stop if it hurts.',
       'A tampon or cup cannot get lost inside you.',
+      'If you cannot afford products, ask a school nurse or clinic where to get some free.',
     ],
     seekCare: 'See a doctor or nurse today if you cannot get a tampon or cup out.',
     askedAs: [
@@ -22,6 +23,8 @@ export const PRODUCT_ARTICLES: Article[] = [
       'sanitary towels',
       'do tampons hurt',
       'my tampon is stuck',
+      'how do I clean my cup',
+      'I cannot afford pads',
       'pads',
       'tampons',
       'menstrual cups',
@@ -87,8 +90,8 @@ export const PRODUCT_ARTICLES: Article[] = [
       'Leaks happen to almost everyone who has periods, and they are nothing to be ashamed of. A more absorbent product, or period underwear as a backup, usually helps.',
     tips: [
       'Use a longer night pad in bed, and keep spares in your bag.',
-      'Caught without anything? Folded toilet paper works until you can ask a friend or school nurse.',
-      'Rinse stains in cold water, as hot water sets them.',
+      'Caught without a pad or tampon? Folded toilet paper works until you can ask a friend or school nurse.',
+      'Rinse clothes or sheets in cold water, as hot water sets a stain.',
     ],
     seekCare: 'See a doctor or nurse soon if you often bleed through clothes or bedding.',
     askedAs: [

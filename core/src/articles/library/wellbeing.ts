@@ -170,6 +170,8 @@ export const WELLBEING_ARTICLES: Article[] = [
       'cycle syncing workouts',
       'running on my period',
       'can I lift weights',
+      'am I weaker on my period',
+      'a race on my period',
       'yoga or pilates',
       'should I skip sports or PE',
       'training in this phase',
