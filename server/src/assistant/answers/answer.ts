@@ -1,4 +1,11 @@
-import { daysBetween, spellCount, spellDay, spellRange } from '@tidewren/core';
+import {
+  daysBetween,
+  hasHistory,
+  phaseInsight,
+  spellCount,
+  spellDay,
+  spellRange,
+} from '@tidewren/core';
 import type { Day, Estimate } from '@tidewren/core';
 import type { Facts } from '../facts';
 import type { DayRange } from '../questions/namedDays';
@@ -43,15 +50,19 @@ export const NO_CONTEXT =
   "I can't see your history right now, so I can't answer that. Today and Calendar have your dates and logs.";
 
 /** Why there are no cycle facts to answer from. */
-export function whyNoCycle({ isKnown, pauseReason, withheld }: Facts): string {
+export function whyNoCycle(facts: Facts): string {
+  const { isKnown, pauseReason, withheld } = facts;
   if (!isKnown) {
     return NO_CONTEXT;
   }
   if (pauseReason) {
     return "Estimates are paused, so I'm not working out dates or phases. Calendar shows the periods you logged, and you can turn estimates back on in Settings.";
   }
-  return withheld
-    ? "Your estimate rests on periods from Apple Health, which stay on your phone, so I can't see it. Today shows it, and I can use it once you confirm those periods."
+  if (withheld) {
+    return "Your estimate rests on periods from Apple Health, which stay on your phone, so I can't see it. Today shows it, and I can use it once you confirm those periods.";
+  }
+  return hasHistory(facts)
+    ? phaseInsight(facts).text
     : "You haven't logged a period yet, so I have nothing to go on. Tell me when your last one started, or add it in Calendar.";
 }
 

@@ -26,6 +26,7 @@ const ANSWERERS: Record<Kind, Answerer> = {
   periodLength,
   normalCycle,
   pattern,
+  usuallyLogged: pattern,
   lately: loggedLately,
   loggedOnDay: loggedLately,
   lastLogged,

@@ -25,6 +25,9 @@ export const CONVERSATION = {
   hadSex: saying(
     'To log that, say "protected sex" or "unprotected sex" and the day. If it was unprotected and you do not want to be pregnant, ask a pharmacist about emergency contraception today.',
   ),
+  theirDates: saying(
+    "I only know your own logs, so I can't estimate anyone else's dates. I can still answer general questions.",
+  ),
   goodbye: saying('Take care. Talk soon.'),
   assent: saying("Okay. Tell me if there's anything else you'd like to ask or log."),
   abilities: ({ message }, facts) => ({

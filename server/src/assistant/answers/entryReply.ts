@@ -10,7 +10,7 @@ import { symptomHistory } from './patterns';
 // prettier-ignore
 const NEEDS_GUIDANCE: SymptomId[] = [
   'pregnancy_test_positive', 'sex_unprotected', 'severe_pain', 'pelvic_pain', 'fever', 'dizziness',
-  'discharge_unusual', 'vaginal_itching',
+  'discharge_unusual', 'vaginal_itching', 'clots',
 ];
 
 const LOW_MOOD: SymptomId[] = ['sad', 'tearful', 'anxious'];

@@ -6,12 +6,14 @@ import type { Question } from '../questions/readQuestion';
 import { bullets, paragraphs, type Answer } from './answer';
 import { personalRemark } from './personalRemarks';
 
-const TIPS_BESIDE_SUMMARY = 2;
-
 const IN_PREGNANCY =
   'In pregnancy, tell your midwife or doctor about new symptoms, and ask before taking any medicine.';
 const TRUSTED_ADULT = 'An adult you trust or a school nurse can help with this too.';
 const CANNOT_JUDGE = "I can't judge that for you, so the same advice holds.";
+const NOTHING_MORE = "That's all I have on it. A pharmacist, nurse or doctor can tell you more.";
+
+/** Their tips are things to know, so they cannot be offered as what helps. */
+const WITHOUT_REMEDIES = ['clots', 'discharge', 'sex-drive'];
 
 /** Subjects that a teenager should not have to handle alone. */
 // prettier-ignore
@@ -47,7 +49,9 @@ function wordForWord(article: Article, question: Question, facts: Facts): string
     summary,
     bullets(tips),
     !isFollowUp && personalRemark(article, question, facts),
-    sentences(seekCare, isHardAlone && TRUSTED_ADULT),
+    // It comes first, so that it never reads as a stand-in for emergency help.
+    isHardAlone && TRUSTED_ADULT,
+    seekCare,
   );
 }
 
@@ -71,16 +75,21 @@ function fittedToQuestion(article: Article, question: Question, facts: Facts): s
   if (seekCare && says('care')) {
     return paragraphs(seekCare, !isFollowUp && summary, remark);
   }
-  if ((says('help') && isAboutSymptom) || (isFollowUp && !says('why') && !says('regular'))) {
+  const lastReply = facts.history.findLast(({ role }) => role === 'assistant')?.text ?? '';
+  if (isFollowUp && says('more') && tips.every(tip => lastReply.includes(tip))) {
+    return paragraphs(!lastReply.includes(summary) && summary, NOTHING_MORE);
+  }
+  if (says('help') && (isAboutSymptom || isFollowUp) && !WITHOUT_REMEDIES.includes(article.id)) {
     return paragraphs('Here is what can help:', bullets(tips), remark, seekCare);
   }
   if (fit(tips[0]) > fit(summary) && !says('why') && !isAboutSymptom) {
     return paragraphs(tips[0], summary, remark, seekCare);
   }
   // Someone who feels low needs kindness before counts.
-  const leadsWithCounts = isAboutSymptom && says('why') && article.id !== 'low-mood';
+  const leadsWithCounts =
+    facts.counts && isAboutSymptom && says('why') && article.id !== 'low-mood';
   const opening = leadsWithCounts ? [remark, summary] : [summary, remark];
-  return paragraphs(...opening, bullets(tips.slice(0, TIPS_BESIDE_SUMMARY)), seekCare);
+  return paragraphs(...opening, bullets(tips), seekCare);
 }
 
 /** An answer in the article's own sentences, with what the user's logs add to it. */

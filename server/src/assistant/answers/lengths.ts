@@ -12,22 +12,20 @@ const CARE_SIGNS: Record<CareSign['kind'], (days: number) => string> = {
 };
 
 /** "Your last 6 cycles averaged 28 days, ranging from 26 to 30." */
-function describeLengths(lengths: number[], unit: 'cycle' | 'period'): string | undefined {
+export function ownCycleLengths({ cycles }: Facts): string | undefined {
+  const lengths = cycles.map(cycle => cycle.length);
   const [shortest, longest] = [Math.min(...lengths), Math.max(...lengths)];
   const average = `**${spellCount(Math.round(mean(lengths)), 'day')}**`;
   if (lengths.length <= 1) {
-    return lengths.length === 1 ? `Your one full ${unit} so far lasted ${average}.` : undefined;
+    return lengths.length === 1 ? `Your one full cycle so far lasted ${average}.` : undefined;
   }
   return shortest === longest
-    ? `Your last ${lengths.length} ${unit}s each lasted ${average}.`
-    : `Your last ${lengths.length} ${unit}s averaged ${average}, ranging from ${shortest} to ${longest}.`;
+    ? `Your last ${lengths.length} cycles each lasted ${average}.`
+    : `Your last ${lengths.length} cycles averaged ${average}, ranging from ${shortest} to ${longest}.`;
 }
 
-export const ownCycleLengths = ({ cycles }: Facts): string | undefined =>
-  describeLengths(
-    cycles.map(cycle => cycle.length),
-    'cycle',
-  );
+const inOrder = (lengths: number[]): string =>
+  `${spellList(lengths.map(String))} days, from oldest to latest`;
 
 function usualRange({ ageBand }: Facts): string {
   const { min, max } = usualCycleRange(ageBand);
@@ -52,7 +50,7 @@ export const cycleLength: Answerer = (_, facts) => {
   return {
     text: sentences(
       ownCycleLengths(facts),
-      new Set(lengths).size > 1 && `The latest was ${lengths.at(-1)} days.`,
+      new Set(lengths).size > 1 && `They were ${inOrder(lengths)}.`,
       skipsSome && `Your estimates use ${estimate.cycleLength} days, as they skip unusual cycles.`,
       usualRange(facts),
     ),
@@ -62,17 +60,20 @@ export const cycleLength: Answerer = (_, facts) => {
 
 export const periodLength: Answerer = (_, facts) => {
   const { cycles, estimate } = facts;
-  const lengths = [
-    ...cycles.filter(cycle => !cycle.endIsGuess).map(cycle => cycle.periodLength),
-    ...(estimate?.periodState === 'ended' ? [estimate.periodLength] : []),
-  ];
-  if (lengths.length === 0) {
+  const earlier = cycles.filter(cycle => !cycle.endIsGuess).map(cycle => cycle.periodLength);
+  const lengths = estimate?.periodState === 'ended' ? [...earlier, estimate.periodLength] : earlier;
+  const [first, second] = lengths;
+  if (first === undefined) {
     return withoutLengths(facts);
   }
+  // The average is the one that Insights shows. It takes two cycles.
+  const hasAverage = estimate && estimate.cyclesUsed > 1 && earlier.length > 0;
   return {
     text: sentences(
-      describeLengths(lengths, 'period'),
-      new Set(lengths).size > 1 && `The latest lasted ${lengths.at(-1)}.`,
+      hasAverage && `Your periods average **${spellCount(estimate.typicalPeriodLength, 'day')}**.`,
+      second === undefined
+        ? `Your one full period so far lasted **${spellCount(first, 'day')}**.`
+        : `Your last ${lengths.length} periods lasted ${inOrder(lengths)}.`,
       `Up to ${LONGEST_USUAL_PERIOD} days is usual.`,
     ),
     articleId: 'usual-cycle',

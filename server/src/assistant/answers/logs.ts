@@ -6,6 +6,7 @@ import type { DayRange } from '../questions/namedDays';
 import type { LogField, Question } from '../questions/readQuestion';
 import { asPlainText, bullets, LATELY, NO_CONTEXT, onDay, onDays, paragraphs } from './answer';
 import type { Answerer } from './answer';
+import { symptomHistory } from './patterns';
 
 type Log = Facts['recentLogs'][number];
 
@@ -43,6 +44,7 @@ function loggablesOf(field: LogField): Loggable[] {
     case 'sleep':
     case 'energy':
     case 'skin':
+    case 'cravings':
       return symptomsIn(field);
     case 'sex':
       return [symptom('sex_protected'), symptom('sex_unprotected')];
@@ -86,7 +88,8 @@ const withLogs =
     }
     const days = { first, last };
     const logs = recentLogs.filter(log => isWithin(log.date, first, last));
-    return { text: answer({ logs, days, when: onDays(days, today) }, question, facts) };
+    const text = answer({ logs, days, when: onDays(days, today) }, question, facts);
+    return { text: paragraphs(text, question.days.first < first && ONLY_RECENT) };
   };
 
 function listEntries({ flow, symptomIds, contraception, exercise, meals, stress, travel }: Log) {
@@ -145,7 +148,8 @@ export const lastLogged = withLogs(({ logs, when, days }, question, facts) => {
   if (!latest) {
     return sentences(
       `I don't see ${id ? symptomNoun(id) : `anything about ${field}`} in your logs ${when}.`,
-      !days && "That's as far back as I can see, but Calendar has the rest.",
+      !days && "I can't see single days before that, but Calendar has the rest.",
+      !days && id && !isEvent(id) && symptomHistory(id, facts),
     );
   }
   const nouns = spellList(things.filter(({ isIn }) => isIn(latest)).map(({ noun }) => noun));

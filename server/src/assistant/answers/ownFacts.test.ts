@@ -20,6 +20,31 @@ describe('dates', () => {
     expect(await answer('When is my next period?', late)).toContain('**6 days late**');
   });
 
+  test('period symptoms get a lead-in while the period is late', async () => {
+    expect(await answer('What should I expect?', late)).toMatch(/Once it starts, .* cramps on 16/);
+  });
+
+  test('someone who says that they are late is not first told that they are not', async () => {
+    expect(await answer('My period is a week late', steady)).toMatch(/^Periods can be late/);
+  });
+
+  test("someone else's late period gets none of the user's dates", async () => {
+    expect(await answer("My girlfriend's period is late", late)).not.toMatch(/March|6 days/);
+  });
+
+  test('a period is not taken as proof against pregnancy', async () => {
+    expect(await answer('i got my period so im not pregnant right', steady)).toMatch(
+      /^Only a pregnancy test can tell/,
+    );
+  });
+
+  test("the average period leaves out the running cycle's, as Insights does", async () => {
+    const latest = aPeriod('2027-03-01', { endDate: '2027-03-02' });
+    const context = aContext({ periods: [aPeriod('2027-01-04'), aPeriod('2027-02-01'), latest] });
+
+    expect(await answer('How long do my periods last?', context)).toContain('average **5 days**');
+  });
+
   test('an out-of-date history gives no date', async () => {
     const context = aContext({ periods: [aPeriod('2026-10-01')] });
 
@@ -96,6 +121,14 @@ describe('patterns', () => {
     expect(await answer('Do I usually get cramps?', context)).toContain('too little history');
   });
 
+  test('with too little history, a phase is described in general', async () => {
+    const context = aContext({ periods: [aPeriod('2027-03-01')] });
+
+    expect(await answer('What phase am I in?', context)).toContain(
+      'the stretch before your period',
+    );
+  });
+
   test('a question about now gets the counts for this phase first', async () => {
     expect(await answer('Why am I so tired this week?', steady)).toMatch(
       /^You're on \*\*day 22.*\*\*40 of 72\*\* luteal days/,
@@ -157,6 +190,11 @@ describe('with no estimate to give', () => {
       'unconfirmed Health periods',
       aContext({ periods: [aPeriod('2027-03-01', { source: 'health' })] }),
       'Apple Health',
+    ],
+    [
+      'a cycle that is left out',
+      aContext({ periods: [aPeriod('2026-05-01'), aPeriod('2026-05-29', { cycleLeftOut: true })] }),
+      'This cycle is left out of estimates',
     ],
     ['a pause', contextOf('steady', { pauseReason: 'afterBirth' }), 'Estimates are paused'],
   ])('%s is named as the reason', async (_, context, reason) => {

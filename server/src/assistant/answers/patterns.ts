@@ -27,21 +27,25 @@ function describeCount(
   const share = (phase: CyclePhase) =>
     `**${symptom.days[phase]} of ${counts.phaseDays[phase]}** ${phaseDaysName(phase, facts)}`;
   const [peak = 'luteal'] = phasesByRate(symptom, counts);
+  const phase = stretch && stretch !== 'beforePeriod' ? stretch : peak;
+  const fillsPhase = isTypical(symptom.days[phase], counts.phaseDays[phase]);
+  const leadsUp = typicalBeforePeriod(counts).includes(symptom);
 
-  if (stretch === 'beforePeriod') {
-    const verdict = typicalBeforePeriod(counts).includes(symptom) ? A_PATTERN : '';
+  if (stretch === 'beforePeriod' || (!stretch && leadsUp && !fillsPhase)) {
+    const verdict = leadsUp ? A_PATTERN : '';
     return symptom.periodsPreceded === 0
       ? `You didn't log ${noun} in the five days before any of your last ${counts.cycleCount} periods. You did on ${share(peak)}.`
       : `You logged ${noun} ${beforePeriods(symptom, counts)}${verdict}.`;
   }
-  const phase = stretch ?? peak;
   if (symptom.days[phase] === 0) {
     return `In your last ${counts.cycleCount} cycles you didn't log ${noun} on ${phaseDaysName(phase, facts)}, but you did on ${share(peak)}.`;
   }
-  if (isTypical(symptom.days[phase], counts.phaseDays[phase])) {
+  if (fillsPhase) {
     return `You logged ${noun} on ${share(phase)}${A_PATTERN}.`;
   }
-  return `You logged ${noun} on ${spellList([...new Set([phase, peak])].map(share))}.`;
+  return phase === peak
+    ? `You logged ${noun} most often on ${phaseDaysName(peak, facts)}: **${symptom.days[peak]} of ${counts.phaseDays[peak]}**.`
+    : `You logged ${noun} on ${share(phase)} and ${share(peak)}.`;
 }
 
 function recentCount(id: SymptomId, { recentLogs }: Facts): string | undefined {

@@ -129,7 +129,7 @@ export const periodEnd = withEstimate((estimate, _, { today }) => {
   };
 });
 
-export const lateness: Answerer = (_, facts) => {
+export const lateness: Answerer = ({ says }, facts) => {
   const { estimate, pauseReason } = facts;
   if (pauseReason) {
     const test =
@@ -138,13 +138,14 @@ export const lateness: Answerer = (_, facts) => {
     return { text: paragraphs(whyNoCycle(facts), test), articleId: phaseInsight(facts).articleId };
   }
   const article = findArticle('late-period');
-  const status =
-    estimate &&
-    sentences(
-      periodStatus(estimate, facts),
-      estimate.status === 'upcoming' && 'If that looks wrong, check your dates in Calendar.',
-    );
-  return { text: paragraphs(status, article?.summary, article?.seekCare), articleId: article?.id };
+  const guidance = paragraphs(article?.summary, article?.seekCare);
+  // Someone who says that they are late is believed: the logs may be what is wrong.
+  if (estimate?.status === 'upcoming' && !says('whetherLate')) {
+    const mismatch = `Your logs put your next period at ${spellDay(estimate.nextPeriodStart)}. If you expected it sooner, go by your own dates and check them in Calendar.`;
+    return { text: paragraphs(guidance, mismatch), articleId: article?.id };
+  }
+  const status = estimate && periodStatus(estimate, facts);
+  return { text: paragraphs(status, guidance), articleId: article?.id };
 };
 
 export const accuracy = withEstimate(estimate => ({

@@ -8,7 +8,6 @@ import { LATELY } from './answer';
 import { ownCycleLengths } from './lengths';
 import { LIFESTYLE, tally } from './logs';
 import { symptomHistory, typicalBeforePeriods } from './patterns';
-
 import { whereYouAre } from './phases';
 
 type Remark = (facts: Facts) => string | false | null | undefined;

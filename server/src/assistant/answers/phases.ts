@@ -1,6 +1,7 @@
 import { addDays, beforePeriodSentence, currentPhaseSpans, phaseInsight } from '@tidewren/core';
 import { fertileWindowBefore, phaseName, phaseSpans, predictedPeriods } from '@tidewren/core';
-import { sentences, spellDay, spellRange, typicalInPhaseSentence } from '@tidewren/core';
+import { onceItStartsSentence, typicalInPhaseSentence } from '@tidewren/core';
+import { findArticle, sentences, spellDay, spellRange } from '@tidewren/core';
 import type { CyclePhase, Estimate, PhaseSpan } from '@tidewren/core';
 import type { Facts } from '../facts';
 import { fromToday, onDay, paragraphs, withEstimate, type Answer } from './answer';
@@ -26,6 +27,15 @@ const inYourPhase = (phase: CyclePhase, facts: Facts) =>
 const articleFor = (phase: CyclePhase, facts: Facts) =>
   phaseName(phase, facts) === phase ? `phase-${phase}` : undefined;
 
+/** What the phase is like for this user or, with too little history, for most people. */
+function aboutPhase(phase: CyclePhase, facts: Facts): string {
+  const articleId = !facts.counts && articleFor(phase, facts);
+  return sentences(
+    articleId && findArticle(articleId)?.summary,
+    typicalInPhaseSentence(phase, facts),
+  );
+}
+
 /** Today's cycle day and phase, when there is one. */
 export function whereYouAre(facts: Facts): string | undefined {
   const { phase = 'unknown', cycleDay } = facts.estimate ?? {};
@@ -49,7 +59,7 @@ function whileWaiting(estimate: Estimate, facts: Facts): Answer {
   return {
     text: paragraphs(
       sentences(position, periodStatus(estimate, facts)),
-      facts.counts && typicalInPhaseSentence('menstrual', facts),
+      onceItStartsSentence(facts),
     ),
     articleId,
   };
@@ -73,11 +83,11 @@ export const phaseAnswer = withEstimate((estimate, { days, stretch, says }, fact
     : sentences(
         whereYouAre(facts),
         span === current
-          ? `That should last until about ${spellDay(span.last)}.`
+          ? `It should run from about ${spellRange(span.first, span.last)}.`
           : `I expect ${yourPhase(span.phase, facts)} from about ${spellRange(span.first, span.last)}.`,
       );
   return {
-    text: paragraphs(position, typicalInPhaseSentence(span.phase, facts)),
+    text: paragraphs(position, aboutPhase(span.phase, facts)),
     articleId: articleFor(span.phase, facts),
   };
 });
@@ -101,7 +111,7 @@ export const whatToExpect = withEstimate((estimate, question, facts) => {
     range.first === today
       ? whereYouAre(facts)
       : `By my estimate, you'll be ${inYourPhase(first.phase, facts)} ${onDay(range.first, today)}.`,
-    typicalInPhaseSentence(first.phase, facts),
+    aboutPhase(first.phase, facts),
     first.phase === 'luteal' && isNextInRange && beforePeriodSentence(facts),
   );
   const coming = sentences(

@@ -8,12 +8,13 @@ export const STOP_WORDS = new Set(
   here hey hi him his honestly how i idea ideas if in info into is it just keep keeps kind know
   lately like literally little lol lot lots make makes many may maybe me mean means might more most
   much my myself need no normal normally not now of off oh okay omg on one or other our out over
-  please position possible pretty question quite really reason recently recommend rid right say she should
-  since so some someone something sometimes still stuff such suddenly suggest super supposed sure tell than
-  thank thanks that the their them then there these they thing things think this those tips to today
-  tonight too try ugh uh um up us use usual usually very want was way ways we well were what whats
-  when where whether which while who why will with wondering worried worry would yeah yes yesterday
-  yet you your`.split(/\s+/),
+  please position possible pretty question quite really reason recently recommend remedies remedy rid
+  right say she should since so some someone something sometimes still stuff such suddenly suggest super
+  supposed sure tell than thank thanks that the their them then there these they thing
+  things think this those tips to today tonight too try ugh uh um up us use usual
+  usually very want was way ways we well were what whats
+  when where whether which while who why will with wondering worried worry worse would yeah yes
+  yesterday yet you your`.split(/\s+/),
 );
 
 /** Words that nearly any question here can hold. They help to rank, but prove no match alone. */

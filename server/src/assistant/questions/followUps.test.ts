@@ -22,6 +22,8 @@ test.each([
   ['When is my next period?', 'are you sure?', '2 days either way'],
   ['What did I log yesterday?', 'and thursday?', 'Thursday 18 March'],
   ['Do I usually get headaches?', 'what about cramps?', 'cramps on **25 of 31**'],
+  ['What phase am I in?', 'what does that mean?', 'the stretch before your period'],
+  ['What helps with cramps?', 'anything else?', "That's all I have on it"],
   ['How long is my cycle?', 'is that normal?', 'Nothing in your dates stands out'],
 ])('after "%s", "%s" is answered with "%s"', async (first, second, expected) => {
   expect((await lastReplyIn(first, second)).text).toContain(expected);

@@ -17,7 +17,7 @@ const HOLIDAYS: [RegExp, string][] = [
 ];
 
 /** chrono also takes "for 12 days", "sun" and "the week before" for dates. */
-const NOT_A_DAY = /^(for|within) |^(sat|sun|now|night)$| (before|after)$/i;
+const NOT_A_DAY = /^(for|within) |^(sat|sun|now|night|the week)$| (before|after)$/i;
 
 /** "On the 20th", which chrono reads only with its month. */
 const DAY_OF_MONTH = /\bthe (\d\d?)(st|nd|rd|th)\b(?! (day|time|week))/i;
@@ -41,7 +41,7 @@ function rangeOf({ text, start, end }: ParsedResult, today: Day, isPast: boolean
   if (end) {
     return { first: day, last: dayOf(end) };
   }
-  if (/(last|past|next) \w+ (day|week)s/i.test(text)) {
+  if (/(last|past|next) \w+ (day|week)s|past week/i.test(text)) {
     return day < today ? { first: addDays(day, 1), last: today } : { first: today, last: day };
   }
   if (/weekend/i.test(text)) {

@@ -19,6 +19,7 @@ const LOG_FIELDS = [
   'sleep',
   'energy',
   'skin',
+  'cravings',
 ] as const;
 
 export type Stretch = (typeof STRETCHES)[number];

@@ -27,7 +27,13 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
   { articleId: 'trying-for-a-baby', when: [['tryingForBaby']], unless: ['avoiding', 'safeDay'] },
   {
     articleId: 'safe-days',
-    when: [['safeDay'], ['unprotected', 'safe'], ['sex', 'fertility'], ['pregnancy', 'fertility']],
+    when: [
+      ['safeDay'],
+      ['unprotected', 'safe'],
+      ['sex', 'fertility'],
+      ['pregnancy', 'fertility'],
+      ['chanceToday'],
+    ],
   },
   { articleId: 'positive-test', when: [['positiveTest']], unless: ['condition', 'otherTest'] },
   {
@@ -45,6 +51,7 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
   {
     articleId: 'sex-on-a-period',
     when: [
+      ['periodSex'],
       ['sex', 'menstrual'],
       ['pregnancy', 'menstrual'],
       ['pregnancy', 'follicular'],
@@ -54,7 +61,14 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
   },
   { articleId: 'safe-days', when: [['unprotected', 'planning']], unless: ['past', 'pregnancy'] },
   { articleId: 'safe-days', when: [['plansSex']], unless: ['isPregnant', 'condition', 'iud'] },
-  { articleId: 'iud-bleeding', when: [['iud', 'late']] },
+  {
+    articleId: 'iud-bleeding',
+    when: [
+      ['iud', 'late'],
+      ['iud', 'bleed', 'ongoing'],
+      ['iud', 'spotting', 'ongoing'],
+    ],
+  },
   {
     articleId: 'hormonal-contraception',
     when: [
@@ -64,12 +78,17 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
     unless: ['pregnancy', 'sex', 'missedPill'],
   },
   { articleId: 'spotting', when: [['bleedingAfterSex']] },
-  { articleId: 'missed-periods', when: [['late', 'forMonths']], unless: ['condition'] },
+  {
+    articleId: 'missed-periods',
+    when: [['late', 'forMonths'], ['periodsLost']],
+    unless: ['condition'],
+  },
   {
     articleId: 'stress-and-travel',
     when: [
       ['stressOrTravel', 'late'],
       ['stressOrTravel', 'movingPeriod'],
+      ['stressOrTravel', 'shiftsPeriod'],
     ],
     unless: ['pregnancy', 'sex'],
   },
@@ -79,15 +98,31 @@ export const ARTICLE_RULES: (Rule & { articleId: string })[] = [
       ['late', 'pregnancy'],
       ['late', 'sex'],
       ['late', 'contraception'],
+      ['late', 'scared'],
+      ['late', 'theirCycle'],
     ],
   },
+  { articleId: 'could-i-be-pregnant', when: [['pregnancyWorry']] },
   { articleId: 'iron', when: [['iron']] },
   { articleId: 'supplements', when: [['supplement']] },
   { articleId: 'toxic-shock', when: [['insertedProduct', 'leftIn']] },
   { articleId: 'product-wear-time', when: [['insertedProduct', 'wearTime']] },
+  { articleId: 'leaks', when: [['caughtWithout']] },
   { articleId: 'usual-cycle', when: [['statedLength', 'regular']], unless: ['pregnancy', 'sex'] },
   { articleId: 'perimenopause', when: [['midlife', 'uneven']], unless: ['pregnancy', 'sex'] },
-  { articleId: 'teen-cycles', when: [['teen', 'uneven']], unless: ['condition', 'sex'] },
+  {
+    articleId: 'teen-cycles',
+    when: [
+      ['teen', 'uneven'],
+      ['firstPeriod', 'uneven'],
+    ],
+    unless: ['condition', 'sex'],
+  },
+  {
+    articleId: 'first-period',
+    when: [['firstPeriod']],
+    unless: ['pregnancy', 'sex', 'contraception', 'medicine', 'insertedProduct', 'ailment'],
+  },
 ];
 
 /** These wait for a question: "took my iron, still tired" is an entry, not a call for advice. */
@@ -105,10 +140,21 @@ export const KIND_RULES = [
   { kind: 'settingsHelp', when: [['settingsHelp']] },
   { kind: 'loggingHelp', when: [['loggingHelp']] },
   { kind: 'pillLogged', when: [['pillLogged']], unless: ['sex', 'pregnancy', 'reassurance'] },
+  {
+    kind: 'usuallyLogged',
+    when: [['usuallyLogged']],
+    unless: ['sex', 'pregnancy', 'contraception'],
+  },
+  { kind: 'theirDates', when: [['theirDates']] },
   { kind: 'fertileWindow', when: [['ownFertileDays']], unless: ['pattern', 'howToTell'] },
   { kind: 'lateness', when: [['late']] },
   { kind: 'accuracy', when: [['accuracy']], unless: ['fertility'] },
-  { kind: 'normalCycle', when: [['normalCycle']] },
+  // Usual dates must not seem to vouch for a symptom: "is spotting before my period ok?".
+  {
+    kind: 'normalCycle',
+    when: [['normalCycle']],
+    unless: ['beforePeriod', 'follicular', 'spotting', 'ailment', 'heavyBleeding'],
+  },
   { kind: 'periodEnd', when: [['periodEnd']], unless: ['untilPeriod', 'past'] },
   { kind: 'nextPeriod', when: [['untilPeriod']], unless: ['pattern'] },
   { kind: 'cycleLength', when: [['cycleLength']] },
@@ -161,6 +207,7 @@ export const HARMLESS_KINDS: Kind[] = [
   'loggingHelp',
   'pillLogged',
   'lastLogged',
+  'usuallyLogged',
   'hadSex',
 ];
 

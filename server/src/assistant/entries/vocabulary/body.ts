@@ -11,7 +11,7 @@ const dischargeThatIs = (detail: string) => ({ topic: DISCHARGE, detail });
 
 export const DISCHARGE_WORDINGS = {
   discharge_dry: {
-    names: `dry day`,
+    names: `dry day, log dryness`,
     lackOf: DISCHARGE,
     pairs: [
       { topic: `${DISCHARGE}, ${VULVA}`, detail: 'dry, dryness, dried up, drier' },
