@@ -14,8 +14,8 @@ import type { Services } from './services';
 import { createStores } from './store';
 import { ThemeProvider } from './theme/ThemeProvider';
 
-/** The screens decide what happens offline, and no reply is kept once its screen has gone. */
-const QUERY_OPTIONS = { networkMode: 'always', gcTime: 0 } as const;
+/** The screens decide what happens offline, and a reply is dropped soon after its screen has gone. */
+const QUERY_OPTIONS = { networkMode: 'always', gcTime: 250 } as const;
 
 export function App({ services }: { services: Services }) {
   const [stores] = useState(() => createStores(services));

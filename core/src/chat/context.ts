@@ -6,7 +6,7 @@ import { latestPeriod } from '../cycle/periods';
 import { RECENT_DAYS, type CycleOverview } from '../overview';
 import { symptomCountsSchema } from '../patterns/symptomCounts';
 import { dailyLogSchema, hasEntries } from '../records/dailyLog';
-import type { Period } from '../records/period';
+import { isFromHealth, type Period } from '../records/period';
 import { cycleSettingsSchema } from '../records/profile';
 
 const sharedLogSchema = dailyLogSchema.omit({
@@ -49,7 +49,7 @@ export function unconfirmedHealthPeriods({
     ...[...cycles, ...cyclesInUse].flatMap(cycle => [cycle.start, cycle.nextStart]),
   ]);
   return history.periods.filter(
-    period => period.source === 'health' && startsInUse.has(period.startDate),
+    period => isFromHealth(period) && startsInUse.has(period.startDate),
   );
 }
 

@@ -19,12 +19,18 @@ async function openChatWithFault(failure) {
   return phone;
 }
 
+// react-query watches an unanswered request for ever, which would keep Jest from exiting.
+let letReplyArrive;
+afterEach(async () => {
+  await letReplyArrive?.();
+});
+
 async function askSlowAssistant() {
   const phone = await openChat();
-  const letReplyArrive = holdReplies('/chat', phone);
+  letReplyArrive = holdReplies('/chat', phone);
   await say('What helps?');
   await waitFor(() => expect(phone.onServer().messages).toHaveLength(1));
-  return { phone, letReplyArrive };
+  return phone;
 }
 
 describe('a message', () => {
@@ -108,7 +114,7 @@ describe('with no answer', () => {
 
 describe('a late reply is dropped', () => {
   it('after the history was cleared', async () => {
-    const { letReplyArrive } = await askSlowAssistant();
+    await askSlowAssistant();
     await tap('Chat options');
     await tap('Clear history');
     await tap('Clear');
@@ -117,14 +123,14 @@ describe('a late reply is dropped', () => {
   });
 
   it('after an emergency, which it would push out of view', async () => {
-    const { letReplyArrive } = await askSlowAssistant();
+    await askSlowAssistant();
     await say('I have chest pain');
     await letReplyArrive();
     expect(screen.queryByText(ANSWER)).not.toBeOnTheScreen();
   });
 
   it('after signing out', async () => {
-    const { phone, letReplyArrive } = await askSlowAssistant();
+    const phone = await askSlowAssistant();
     await tap('Today');
     await tap('Settings');
     await tap('Sign out');
