@@ -20,7 +20,7 @@ import {
   termsBetween,
   type Term,
 } from './terms';
-import { WEEKDAYS, type DAY_PHRASES } from './vocabulary/time';
+import { HOLIDAYS, WEEKDAYS, type DAY_PHRASES } from './vocabulary/time';
 
 /** Each day of a range becomes a card to confirm, so a longer range keeps its last week. */
 const LONGEST_RANGE = 7;
@@ -78,6 +78,10 @@ const RESOLVERS: Record<keyof typeof DAY_PHRASES, Resolver> = {
   ago: (term, { today }) =>
     parseDate(term.text.replace('night', 'day').replace(/back|ago today/, 'ago'), today),
   date: (term, { today }) => parseDate(term.text.replace(' the ', ' '), today),
+  holiday: (term, { today }) =>
+    Object.entries(HOLIDAYS)
+      .filter(([name]) => term.text.includes(name))
+      .flatMap(([, date]) => parseDate(date, today)),
   weekday: (term, { today }) => {
     const weekday = WEEKDAYS.findIndex(name => says([term], name, name.slice(0, 3)));
     return [latestWeekday(weekday, says([term], 'last', 'past') ? addDays(today, -1) : today)];

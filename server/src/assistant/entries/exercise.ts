@@ -6,6 +6,7 @@ import {
   has,
   is,
   isContent,
+  isName,
   numbersOf,
   REACH,
   says,
@@ -47,15 +48,19 @@ function pieceAround(terms: Term[], term: Term): Term[] {
 const isSymptom = ({ senses }: Term) =>
   senses.some(({ meaning, part }) => meaning.kind === 'symptom' && part === 'names');
 
-/** The 40 of "walked 20 minutes on Monday and 40 today". */
+const isActivity = ({ senses }: Term) => senses.some(({ meaning }) => meaning.kind === 'exercise');
+
+/** The 40 of "walked 20 minutes on Monday and 40 today", or of "and then 40 of yoga". */
 function isMoreMinutes(terms: Term[], term: Term): boolean {
   if (term.words.length > 1 || !term.words[0]?.keys.includes('#')) {
     return false;
   }
   const piece = pieceAround(terms, term);
+  const after = termsAfter(piece, term);
+  const isOfAnActivity = says(after.slice(0, 1), 'of', 'on') && after.some(isActivity);
   return (
     has(termsBefore(terms, term), 'minutes') &&
-    has(piece, 'day') &&
+    (has(piece, 'day') || isOfAnActivity) &&
     !has(piece, 'duration', 'setting') &&
     !isContent(terms[term.index + 1])
   );
@@ -86,7 +91,14 @@ function isReportedAsDone(terms: Term[], activity: Mention): boolean {
   const isBare = piece.every(term => term === anchor || !isContent(term)) && !tenseOf(clause);
   const isDone = tenseOf(clause) === 'past' || says(lead, 'been', 'done');
   const isTold = isDone || isBare || has(lead, 'request');
-  return isTold && !has(lead, 'cause', 'setting', 'scarcely') && !hasAnObject(activity);
+  // "got my period in gym"
+  const isOnlyThePlace = lead.some(isName) && says(lead.slice(-2), 'in');
+  return (
+    isTold &&
+    !isOnlyThePlace &&
+    !has(lead, 'cause', 'setting', 'scarcely') &&
+    !hasAnObject(activity)
+  );
 }
 
 /** "swam some laps" is one swim. */

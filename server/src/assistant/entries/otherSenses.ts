@@ -1,6 +1,6 @@
 import type { Mention } from './mentions';
 import { has, is, isUnknown, termsAfter, termsBefore, type Term } from './terms';
-import { EXTENTS, THINGS } from './vocabulary/lookalikes';
+import { EXTENTS, PRICE_WORDS, THINGS } from './vocabulary/lookalikes';
 
 /** An unknown word that may be a noun, as the last of "a headache brewing" is not. */
 const isSomeThing = (term: Term | undefined) =>
@@ -27,7 +27,12 @@ function describesAThing({ clause, anchor }: Mention): boolean {
   return THINGS.has(next?.text ?? '') || (isSaidOfIt && isSomeThing(next));
 }
 
+/** "gas is so expensive", "paracetamol has gone up to two quid" */
+const hasAPrice = ({ clause }: Mention) =>
+  clause.terms.some(({ text }) => PRICE_WORDS.has(text)) &&
+  !has(clause.terms, 'self', 'me', 'my', 'feel', 'cause', 'setting', 'joint');
+
 /** Whether a word for a symptom or a flow is used of something other than a body. */
 export const hasOtherSense = (mention: Mention): boolean =>
   ['symptom', 'flow'].includes(mention.meaning.kind) &&
-  (isDoneToAThing(mention) || describesAThing(mention));
+  (isDoneToAThing(mention) || describesAThing(mention) || hasAPrice(mention));

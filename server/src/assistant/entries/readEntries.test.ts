@@ -153,13 +153,36 @@ describe('any message', () => {
 });
 
 it('takes "has ended on Saturday" for the Saturday just gone', () => {
-  expect(readEntries('my period has ended on Saturday', '2027-03-10')).toEqual([
+  expect(read('my period has ended on Saturday')).toEqual([
     { date: '2027-03-06', period: 'ended' },
   ]);
 });
 
 it('keeps hours of sleep with the sleep, whatever word follows', () => {
-  expect(readEntries('slept for 13 hours straight', '2027-03-10')).toMatchObject([
-    { symptomIds: ['overslept'] },
+  expect(read('slept for 13 hours straight')).toMatchObject([{ symptomIds: ['overslept'] }]);
+});
+
+it('dates an entry by a holiday', () => {
+  expect(read("cramps on Valentine's Day")).toEqual([
+    { date: '2027-02-14', symptomIds: ['cramps'] },
+  ]);
+});
+
+it('carries "minutes" over to the next activity', () => {
+  const [log] = read('ran 20 minutes then 15 of yoga');
+  expect(log?.exercise).toEqual([
+    { type: 'Run', minutes: 20 },
+    { type: 'Yoga', minutes: 15 },
+  ]);
+});
+
+it('does not take the place of another entry for exercise', () => {
+  expect(read('I got my period in gym')).toEqual([{ date: '2027-03-10', period: 'started' }]);
+});
+
+it('does not take a flow that went down for a mood', () => {
+  expect(read('flow was heavy yesterday, down to light today')).toEqual([
+    { date: '2027-03-09', flow: 'heavy' },
+    { date: '2027-03-10', flow: 'light' },
   ]);
 });

@@ -84,9 +84,28 @@ it.each(["the sea's very calm", "the weather's been miserable"])(
   },
 );
 
-it.each(['could my period come early', 'how accurate is a negative test'])(
-  'knows a question without its question mark: %s',
+it.each([
+  'could my period come early',
+  'how accurate is a negative test',
+  'which phase am i most tired in',
+  'how big is too big for a clot',
+])('knows a question without its question mark: %s', message => {
+  expect(read(message)).toEqual([]);
+});
+
+it.each(['i lost weight and my period stopped', 'my periods have stopped'])(
+  'does not take missing periods for the end of one: %s',
   message => {
     expect(read(message)).toEqual([]);
   },
 );
+
+it('ends a period that stopped on a named day, whatever else changed', () => {
+  expect(read('i lost weight and my period stopped today')).toEqual([
+    { date: TODAY, period: 'ended' },
+  ]);
+});
+
+it('proposes nothing for what has a price', () => {
+  expect(read('gas is so expensive now')).toEqual([]);
+});

@@ -122,14 +122,26 @@ function isSubjectMatter({ clause, terms }: Mention): boolean {
   return lead?.text === 'about';
 }
 
+/** "I lost weight and my period stopped" tells of missing periods, not of the last day of one. */
+function isMissingPeriods({ meaning, terms, clause }: Mention, hasCause: boolean): boolean {
+  return (
+    meaning.kind === 'period' &&
+    says(terms, 'stopped', 'ceased', 'gone', 'away') &&
+    !has(clause.terms, 'day') &&
+    (hasCause || says(terms, 'periods'))
+  );
+}
+
 /** The mentions in which users tell of their own day. */
 export function ownReports(clauses: Clause[], mentions: Mention[]): Mention[] {
   const reported = new Set(reportsAmong(clauses).flatMap(clause => clause.terms));
+  const hasCause = clauses.some(({ terms }) => has(terms, 'haltsPeriods'));
   return mentions.filter(
     mention =>
       !mention.isDenied &&
       !isSubjectMatter(mention) &&
       !hasOtherSense(mention) &&
+      !isMissingPeriods(mention, hasCause) &&
       mention.terms.every(term => reported.has(term)),
   );
 }

@@ -141,3 +141,22 @@ describe('mentionedSymptoms', () => {
     expect(mentionedSymptoms('tired, so exhausted')).toEqual(['tired']);
   });
 });
+
+it.each([
+  ['had to undo my jeans', 'bloating'],
+  ['the poo will not come', 'constipation'],
+  ['would trade my sister for some toffee', 'craving_sweet'],
+  ['craving samosas', 'craving_fried'],
+  ['on my tenth wee today', 'frequent_urination'],
+  ['took me until 2am to nod off', 'insomnia'],
+])('knows a roundabout wording: %s', (message, id) => {
+  expect(symptomsIn(message)).toEqual([id]);
+});
+
+it.each([
+  'no cramps, shame about the nausea',
+  'no fever according to mum, just nausea',
+  "wouldn't call it heartburn, more like nausea",
+])('keeps what is set against a denial: %s', message => {
+  expect(symptomsIn(message)).toEqual(['nausea']);
+});

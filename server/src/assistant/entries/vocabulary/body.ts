@@ -105,7 +105,8 @@ export const BODY_WORDINGS = {
   },
   frequent_urination: {
     names: `urinary frequency, overactive|tiny|weak bladder, back and forth to toilet|loo|bathroom,
-      bladder size pea|walnut|thimble|peanut`,
+      bladder size pea|walnut|thimble|peanut,
+      on? 6th|7th|8th|9th|10th|11th|12th|umpteenth|millionth pee|wee`,
     pairs: [
       {
         topic: `pee, =peed, wee, =weed, urinate, bladder, need|${HAVE} to pee|wee|urinate,

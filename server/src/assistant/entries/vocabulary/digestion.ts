@@ -11,7 +11,9 @@ export const DIGESTION_WORDINGS = {
     names: `bloat, bloaty, distended, food baby, ${FEEL} beached? balloon|whale|blimp,
       ${FEEL} beach ball, look|=am #? months pregnant, look pregnant,
       blown|blew|puffed|swollen up balloon, =am balloon|blimp, pufferfish, puffer fish,
-      michelin man, ${CANNOT} do|button|zip|fasten up? jeans|trousers|pants`,
+      michelin man, ${CANNOT} do|button|zip|fasten up? jeans|trousers|pants,
+      look # months gone,
+      swallowed balloon|football|basketball|watermelon, swallowed beach|bowling ball`,
     pairs: [
       {
         topic: `${BELLY}, lower belly|stomach|tummy|abdomen, middle`,
@@ -23,7 +25,8 @@ export const DIGESTION_WORDINGS = {
       {
         topic: 'jeans, trousers, pants, waistband, skirt, =leggings',
         detail: `tight, not even? button|fit|zip|close|fasten, not do up, unbutton, undo, dig,
-          will|would|can|could not button|fit|zip|close|fasten, will|can|could not do up`,
+          will|would|can|could not button|fit|zip|close|fasten, will|can|could not do up,
+          had to undo|unbutton|unzip|loosen top? button?`,
       },
     ],
   },
@@ -60,7 +63,11 @@ export const DIGESTION_WORDINGS = {
       ${CANNOT} go to? toilet|loo|bathroom, no luck|joy|action on|in loo|toilet|bathroom`,
     lackOf: `${STOOL}, able to poo|poop|go, ${GO}|been to toilet|loo|bathroom`,
     pairs: [
-      { topic: STOOL, detail: 'hard, strain, pellet, stuck, sluggish, pebble, rock' },
+      {
+        topic: STOOL,
+        detail:
+          'hard, strain, pellet, stuck, sluggish, pebble, rock, will|would not come|budge out?',
+      },
       {
         topic: 'bowel, digestion, plumbing, pipes',
         detail: 'on strike, halt, standstill, sluggish, stalled, blocked, gridlock, not move|budge',
@@ -68,7 +75,8 @@ export const DIGESTION_WORDINGS = {
     ],
   },
   diarrhea: {
-    names: `diarrhea, diarrhoea, the =runs|=trots|=shits|=squits|=squirts|=scutters, delhi belly,
+    names: `diarrhea, diarrhoea, diareah, diarreah, direah,
+      the =runs|=trots|=shits|=squits|=squirts|=scutters, delhi belly,
       period =poops|=shits, ${GO}|run straight|right through me`,
     pairs: [
       {
@@ -126,7 +134,10 @@ const CRAVING = `crave|desire|yearn|hanker|longing|need for?, want, fancy, =pini
   would sell|trade|swap soul|kidney? for?, ${FEEL} eating, must ${HAVE}, reaching for,
   fantasising|fantasizing about, could go for, itch|ache|yen|hunger|hungry|thirst|lust|mad for,
   =is|=are =calling, all i can think of, after something, on mind, got eye on, hunting for,
-  could inhale|demolish, ${CANNOT} think about|of anything but|except|else`;
+  could inhale|demolish, ${CANNOT} think about|of anything but|except|else,
+  can? think of|about nothing but|else,
+  body is? asking only? for, would sell|trade|swap brother|sister|firstborn for,
+  would give left|right? arm|leg|kidney for`;
 
 const cravingFor = (detail: string) => [{ topic: CRAVING, detail }];
 
@@ -143,7 +154,8 @@ export const CRAVING_WORDINGS = {
       never|not ${GET}|${FEEL}|stay|${BE}? full, eating nonstop|constantly, eating non stop,
       eat|ate horse|pig, out house and home, always hungry, ${CANNOT} fill up, hollow legs,
       stomach is? black hole, could eat fridge|house|cow|everything,
-      stomach ${KEEP}|is? growling|rumbling, peckish all day, 2th breakfast|dinner|lunch`,
+      stomach ${KEEP}|is? growling|rumbling, peckish all day, 2th breakfast|dinner|lunch,
+      have? not stopped eating|snacking, could eat whole|entire fridge|house|cow`,
     pairs: [{ topic: 'appetite', detail: `${HIGH}, big, bigger, endless` }],
   },
 } satisfies SymptomWordings;

@@ -4,7 +4,8 @@ export const CHOCOLATE = `chocolate cake|bar|biscuit|cookie?, chocolate ice crea
 
 export const SWEETS = `sweet, sugar, sugary, candy, sweeties, dessert, pudding, cake, cupcake,
   cookie, biscuit, ice cream, icecream, donut, doughnut, pastry, gummy, haribo, lolly, skittles,
-  cheesecake, muffin, fudge, caramel, marshmallow, jelly beans, cinnamon roll|bun`;
+  cheesecake, muffin, fudge, caramel, marshmallow, jelly beans, cinnamon roll|bun,
+  gummy bear|worm, jelly babies, toffee`;
 
 export const SALTY_FOOD = `salt, salty, savoury, savory, =crisps, potato|tortilla? =chips, pretzel,
   pickle, olives, popcorn, salted nuts|peanuts, doritos, pringles, soy sauce, salt and vinegar`;
@@ -16,7 +17,8 @@ export const CARBS = `carb, carby, carbohydrate, starchy, stodge, stodgy, bread,
 export const FRIED_FOOD = `deep? =fried chicken|food|rice?, greasy, grease, =fries, fry up, burger,
   cheeseburger, nugget, wings, fast|junk|oily|fatty food, fish and chips, chippy, chip shop =chips?,
   =chips and|with gravy|curry, cheesy =chips, greasy|hot =chips, onion ring, mcdonalds, mcdonald,
-  maccies, kfc, hash brown, battered, tempura`;
+  maccies, kfc, hash brown, battered, tempura,
+  pakora, samosa, bhaji, fritter, spring roll, katsu`;
 
 export const FOOD = `${CHOCOLATE}, ${SWEETS}, ${SALTY_FOOD}, ${CARBS}, ${FRIED_FOOD}, salad, soup,
   sandwich, sarnie, toastie, wrap, burrito, taco, quesadilla, nachos, curry, dal, dhal, stew, chili,

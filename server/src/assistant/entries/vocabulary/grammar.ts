@@ -21,7 +21,8 @@ const JOINTS = {
   and: 'and, plus, as well as, along with, and? then, and also',
   or: 'or, nor, /',
   but: `but, though, although, however, except, apart from, other than, besides, whereas, instead,
-    otherwise, anyway, bar, aside from, save for`,
+    otherwise, anyway, bar, aside from, save for,
+    shame|pity about`,
   because: 'because, bc, which, hence, so that',
   /** What follows has its own day: "sore from yesterday's run". */
   cause: `about, from, because|bc|cause of, due to, thanks to, ahead of, for my|our, re, regarding,
@@ -56,7 +57,8 @@ const NEGATIONS = {
     shook|shaken|slept|fought|staved|warded|fended|seen|saw off, headed off, banished, ditched,
     beaten, clear of, anything but, opposite of, nowhere near, hardly call, last thing i need|want,
     faked, faking, pretended to, farewell, good riddance to?, in place of,
-    stopped|quit|finished|done being, hardly ever`,
+    stopped|quit|finished|done being, hardly ever,
+    would not call it|this`,
   /** Short of a denial, but enough for a lack: "barely any appetite". */
   scarcely: `barely, hardly, scarcely, struggling|struggled|struggle to|with, trouble, difficulty,
     hard|difficult|impossible|unable to, hard time, lack|lacking|loss of?, lost, losing, out of,
@@ -107,7 +109,8 @@ const TURNS_OF_PHRASE = `not going to lie, do not know why, not sure why, no ide
   if you can|could|would, if you do not mind, what can i say, would not you know, you guessed it,
   not half, no surprise|doubt|question|kidding|lie|cap, believe it or not, for what it is worth,
   to say least, needless to say, guess who has|is|got|woke, boy|man|god am i, not without,
-  only thing, how do|shall|can i put this|it, where do i start|begin`;
+  only thing, how do|shall|can i put this|it, where do i start|begin,
+    according to mum|dad|nurse|thermometer|watch|fitbit`;
 
 /** Words that carry nothing to log. */
 const SMALL_WORDS = {
@@ -121,7 +124,7 @@ const SMALL_WORDS = {
     gone|went from, battling, nursing, fighting, sporting, rocking, plagued|saddled with,
     spent day|morning|afternoon|evening, needed`,
   preposition: `in, on, of, to, for, with, by, around, into, over, across, near, through, under,
-    opposite, beside, towards`,
+    opposite, beside, towards, down to`,
   filler: `${CHATTER}, ${TURNS_OF_PHRASE}, a, an, the, my, our, some, any, another, more, all,
     quite, pretty, rather, fairly, real, even, ever, actually, honestly, literally, basically,
     definitely, officially, finally, already, yet, also, mostly, mainly, probably, maybe, suddenly,
@@ -145,7 +148,8 @@ const SMALL_WORDS = {
   /** The day after one of these is only a yardstick: "worse than yesterday". */
   comparison: 'than|unlike on?, than it|i|they was|were on?, as, compared to|with',
   /** Ends the reach of a "no". */
-  affirming: 'just, only, merely, no|without|any trouble|problem|problems|difficulty|issues',
+  affirming:
+    'just, only, merely, more like, no|without|any trouble|problem|problems|difficulty|issues',
   again: 'again, still, too, same, as well, ditto, worse, so do|does|is|are|did',
 };
 

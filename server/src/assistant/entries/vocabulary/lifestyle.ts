@@ -6,14 +6,15 @@ import { wordSet, type Wording } from './wording';
 export const EXERCISE_WORDINGS: Record<ExerciseType, Wording> = {
   Walk: {
     names: `dog|power? walk, stroll, hike, ramble, trek, hillwalk, bushwalk, took dog out,
-    =wandered, wander, amble, =marched, hoofed it, on foot, walkies`,
+    =wandered, wander, amble, =marched, hoofed it, on foot, walkies, =tramping, =tramped, =rucking`,
   },
   Run: {
     names: `run, ran, jog, sprint, treadmill, parkrun, 5|10 k, marathon, pound pavement,
     trail run, couch to 5 k, =intervals`,
   },
   Yoga: {
-    names: 'yoga flow?, pilates, vinyasa flow?, stretch, barre, tai chi, =mobility, =reformer',
+    names: `yoga flow?, pilates, vinyasa flow?, stretch, barre, tai chi, =mobility, =reformer,
+      sun salutation, surya namaskar`,
   },
   Strength: {
     names: `=weights, =lifted, =lifting, weightlifting, strength|weight|resistance training|session,
@@ -57,7 +58,7 @@ const RENEWED = `change, new, fresh, replace, swap, switch, put, apply, insert, 
 
 export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
   Pill: {
-    names: `${TAKE} bc, bc =taken`,
+    names: `${TAKE} bc, bc =taken, =started new? pill pack, =started new? pack pills`,
     feelings: '=pill',
     pairs: [
       {
@@ -83,7 +84,7 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
         topic: 'vaginal|contraceptive|nuva =ring, birth control ring, nuvaring, annovera',
         detail: RENEWED,
       },
-      { topic: '=ring', detail: 'change, replace, swap, insert, put in' },
+      { topic: '=ring', detail: 'change, replace, swap, insert, put|went in' },
     ],
     names: 'new|fresh =ring in',
   },
@@ -100,7 +101,7 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
     pairs: [
       {
         topic: 'iud, ius, coil, mirena, kyleena, paragard',
-        detail: '=fitted, insert, put in, =placed, replace, new, change, =got',
+        detail: '=fitted, insert, put|went in, =placed, replace, new, change, =got',
       },
     ],
   },
@@ -108,7 +109,7 @@ export const CONTRACEPTION_WORDINGS: Record<ContraceptionMethod, Wording> = {
     pairs: [
       {
         topic: '=implant, nexplanon, implanon',
-        detail: '=fitted, insert, put in, =placed, replace, new, change, =got',
+        detail: '=fitted, insert, put|went in, =placed, replace, new, change, =got',
       },
     ],
   },

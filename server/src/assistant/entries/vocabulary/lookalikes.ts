@@ -53,7 +53,9 @@ const NOT_A_SYMPTOM = `=tired|sick of, sick and tired of?, sick day|leave|note, 
   good at =spotting, foggy morning|day? out|outside, verbal diarrhea|diarrhoea, itchy feet to,
   starved|starving of|for attention|affection, logistical|admin|paperwork headache|nightmare,
   on =gas, =gas hob|boiler|engineer|meter|fire|heating|oven,
-  to loo|toilet|bathroom to check|look|cry|change|hide`;
+  to loo|toilet|bathroom to check|look|cry|change|hide,
+  =gas man|company|pump, energy bill|price|company|supplier, sore point|subject|loser,
+  word vomit, sick burn, hard|bitter|tough pill to swallow`;
 
 /** Wording that holds a word of some entry and means none. Being longer or nearer, it wins. */
 export const LOOKALIKES: Wording = {
@@ -90,6 +92,10 @@ export const THINGS = wordSet(`software, code, laptop, computer, printer, wifi, 
   sufferer, sufferers, cream, gel, wash, shampoo, products, brand, advert, adverts, ad, ads,
   wallpaper, decor, furniture, colours, colors, crowd, customer, customers, email, emails, letter,
   voicemail, mob`);
+
+export const PRICE_WORDS = wordSet(
+  'dollars, bucks, quid, euros, expensive, cheap, cheaper, pricey',
+);
 
 /** These tell how long or how far, so they are no thing: "cried the whole way", "ran a mile". */
 export const EXTENTS = wordSet(`day, night, week, whole, entire, rest, moment, mile, kilometre,

@@ -122,7 +122,7 @@ export const MOOD_WORDINGS = {
       1 ${MOMENT} i? am|was? ${ANY_MOOD}, ${ANY_MOOD} the next ${MOMENT}?,
       next ${MOMENT}? i am|was ${ANY_MOOD}, from ${ANY_MOOD} to ${ANY_MOOD}, laugh then cry|sob,
       cry|sob then laugh, blowing hot and cold, #|many|different =moods, every emotion`,
-    feelings: 'up and down',
+    feelings: 'up and down, up down up down',
     pairs: [
       {
         topic: MOOD,

@@ -30,7 +30,8 @@ export const PERIOD_WORDINGS: Record<'started' | 'ended', Wording> = {
           made her|grand appearance|entrance|debut, made it is grand appearance|entrance,
           =dropped in|by?, crashed party, gatecrashed, reared, come|came knocking, commenced,
           underway, ambushed|got|caught me, announced itself, graced me, reported for duty,
-          has entered, in building|house, touched down`,
+          has entered, in building|house, touched down,
+          let herself|itself in, invited herself|itself`,
       },
       {
         topic: `${PERIOD}, ${BLEEDING}, =cycle`,
@@ -49,7 +50,7 @@ export const PERIOD_WORDINGS: Record<'started' | 'ended', Wording> = {
           bow|peter|fizzle|check|clock|move out, sign|clear|bugger|clock off, =wrapped,
           packed it? in, called it day|quits, =departed, concluded, run|ran it is course,
           took it is leave, come|came|drew|drawn to end|close|stop, left town|building, behind me,
-          finito, =quit`,
+          finito, =quit, that|it is a =wrap on|for, packed her bags`,
       },
     ],
   },
@@ -68,7 +69,8 @@ export const FLOW_WORDINGS: Record<Flow, Wording> = {
   },
   light: {
     feelings: 'light|lighter day',
-    names: `barely|hardly bleeding, only need panty? liner, flow is? barely there`,
+    names: `barely|hardly bleeding, only need panty? liner, flow is? barely there,
+      barely|hardly anything on|in pad|tampon|cup|liner`,
     pairs:
       flowThatIs(`light, lighter, lightly, lightest, lightened, slight, scant, minimal, trickle,
         taper|tail|ease off, slow down?, low, weak, lightish, dribble, sparse, faint,

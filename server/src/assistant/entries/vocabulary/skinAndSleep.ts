@@ -93,14 +93,16 @@ export const SLEEP_WORDINGS = {
       not|barely|hardly ${GET} wink, sleep eluded|evaded|escaped me,
       watched|watching clock all night, saw every hours, sleep was not happening,
       lay|lying|laid there for #? hours|ages, hours before sleep came,
-      hours before i fell|dropped|nodded asleep|off`,
+      hours before i fell|dropped|nodded asleep|off,
+      =took me? until # am? to drift|drop|nod|doze off`,
     lackOf: `${SLEEP}, ${FALL_ASLEEP}, able to sleep, switch off`,
     pairs: [
       { topic: FALL_ASLEEP, detail: '=took|=taking me? #|an? hours|ages|forever|until|long|=over' },
     ],
   },
   restless_sleep: {
-    names: `toss and turn, =tossing, ${KEEP} on? waking me? up?, ${CANNOT} stay asleep,
+    names: `toss and turn, =tossing, =tossed about|around,
+      ${KEEP} on? waking me? up?, ${CANNOT} stay asleep,
       restless|broken|disturbed night, ${WAKE} up? a lot, up and down all night, in and out sleep,
       trouble staying asleep, ${CANNOT} get|go|fall back to? sleep|asleep,
       slept in fits|snatches|bits|patches|chunks|bursts, =thrashed|=thrashing about|around,
@@ -126,7 +128,7 @@ export const SLEEP_WORDINGS = {
       slept|straight|right through|past #? alarm, slept day|morning away,
       not ${GET}|wake up until ${LATE}, not ${GET} out bed until ${LATE}, hypersomnia,
       not surface|stir|emerge until ${LATE}, slept round|around clock, snoozed through alarm,
-      missed alarm`,
+      missed alarm, snoozed until ${LATE}, not wake until ${LATE}`,
     pairs: [
       {
         topic: SLEEP,

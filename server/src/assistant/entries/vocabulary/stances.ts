@@ -21,8 +21,10 @@ export const STANCES = {
     is it|this|that normal|common, is|are there, can|could|do|would|are you,
     any tips|advice|ideas|suggestions|remedies, tell|show|teach me, explain, define, describe,
     wonder, wondering, curious, question, want|need|like to know|ask|learn|understand,
-    does? anyone, which day|days,
-    how bad|heavy|light|late|early|soon|painful|common|likely|accurate|reliable ${ASKING_VERB}`,
+    does? anyone, which day|days|phase|phases|week|month|cycle|symptom|symptoms|foods,
+    how big|large|small|painful|heavy|tired|sore is too,
+    how bad|heavy|light|late|early|soon|painful|common|likely|accurate|reliable ${ASKING_VERB},
+    how big|large|small|serious|severe|normal|high|low|regular|effective ${ASKING_VERB}`,
   /** Opens a question only as the first words of a clause. */
   opener: `is, are, does, can, should, would, will, which, who, where,
     am|did|have|has|was|were|had i|you|we|it, has|have|was|were my, do, could my|a|an|the`,
@@ -51,7 +53,8 @@ export const STANCES = {
     alerts, notification, notifications, hide, unhide, rename, reorder, disable, enable, mute, edit,
     untick, uncheck, unmark, turn|switch off alerts|reminders, how spell, translate, pronounce,
     favourites, favorites, word|synonym|term|name for, print, download, do not let me forget,
-    remember to, want|need to back up, backup, transfer, sync, restore`,
+    remember to, want|need to back up, backup, transfer, sync, restore,
+    scrap, make report`,
   habit: `usually, always, often, sometimes, normally, typically, generally, occasionally, rarely,
     regularly, tend|tends to, used to, prone to, whenever, history of, never get,
     every|each|most month|months|cycle|cycles|time|period|week|day|days|morning|mornings|night,
@@ -91,4 +94,7 @@ export const STANCES = {
     rumour has it, fun fact, did you know, some|many|most|other people|women|girls,
     sound|sounds awful|horrible|rough|scary|fun|terrible,
     film|movie|book|show|story|episode|lesson|play|song is|was about`,
+  /** Can make periods stop coming for months. */
+  haltsPeriods: `lost|losing|dropped|gained lot|lots|loads|much? weight, weight loss|gain,
+    underweight, dieting, eating disorder, anorexia, overtraining, breastfeeding`,
 };

@@ -14,6 +14,15 @@ const MONTH =
 const PART_OF_DAY = 'morning|afternoon|evening|night|lunchtime';
 const ROUGHLY = 'about|around|roughly?';
 
+/** Days that fall on the same date every year, by the words that name them. */
+export const HOLIDAYS = {
+  valentine: 'february 14',
+  halloween: 'october 31',
+  'christmas eve': 'december 24',
+  'christmas day': 'december 25',
+  'boxing day': 'december 26',
+};
+
 export const DAY_PHRASES = {
   today: `today, now, tonight, this morning|afternoon|evening|am|lunchtime, currently,
     at the moment|minutes, earlier today, ${ROUGHLY} #|an|few|couple of? hours|minutes ago,
@@ -28,6 +37,7 @@ export const DAY_PHRASES = {
    this past ${WEEKDAY}, ${WEEKDAY} just? gone`,
   date: `${WEEKDAY}? ${MONTH} #|#th #year?, on|${WEEKDAY}? #|#th ${MONTH} #year?, #date,
     #|#th to #|#th ${MONTH}, on|for #/10, ${WEEKDAY} last week, last week on? ${WEEKDAY}`,
+  holiday: `valentine|valentines is? day, on valentines|halloween, christmas eve|day, boxing day`,
   dayOfMonth: `the|on #th, ${WEEKDAY} #th`,
   weekend: 'the|last|all|this weekend, at|over weekend',
   lastDays: `last|past #|few|couple days|nights|mornings, for #|few|couple days|nights,
@@ -43,7 +53,9 @@ export const DAY_PHRASES = {
     the other day|week, growing up, the day|night before|after period,
     in teens|twenties|thirties|youth|childhood|lockdown,
     back in|at uni|university|college|school|day, back then|when, during puberty|lockdown|pregnancy,
-    in high|secondary|primary school, decade|decades ago, once upon time, at age #, as girl|student,
+    in high|secondary|primary|boarding school,
+    through teens|twenties|thirties, for decade, decade|decades ago, once upon time,
+    at age #, as girl|student,
     last term|semester, childhood, until i was #, before i had kids|children`,
 };
 
