@@ -250,6 +250,7 @@ export const CYCLE_ARTICLES: Article[] = [
       'can being ill shift my cycle',
       'night shifts and periods',
       "I'm so stressed",
+      'can exams make me skip a period',
     ],
     symptomIds: [],
     phases: [],

@@ -11,7 +11,7 @@ export const STOP_WORDS = new Set(
   please position possible pretty question quite really reason recently recommend remedies remedy rid
   right say she should since so some someone something sometimes still stuff such suddenly suggest super
   supposed sure tell than thank thanks that the their them then there these they thing
-  things think this those tips to today tonight too try ugh uh um up us use usual
+  things think this those tips to today tonight too try ugh uh um up us use used usual
   usually very want was way ways we well were what whats
   when where whether which while who why will with wondering worried worry worse would yeah yes
   yesterday yet you your`.split(/\s+/),

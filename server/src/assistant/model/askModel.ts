@@ -1,9 +1,10 @@
-import { daySchema, emergencyKindSchema, FLOWS, isEvent, isWithin } from '@tidewren/core';
-import { symptomIdSchema, type Day, type EmergencyKind, type ProposedLog } from '@tidewren/core';
+import { earlierDay, emergencyKindSchema, isDay, isEvent, isWithin } from '@tidewren/core';
+import { symptomIdSchema } from '@tidewren/core';
+import type { Day, EmergencyKind, ProposedLog, SymptomId } from '@tidewren/core';
 import { z } from 'zod';
 import { callEngine } from '../../engine';
 import { gatherByDay } from '../entries/proposals';
-import { firstRecentDay, type Facts } from '../facts';
+import type { Facts } from '../facts';
 
 import type { Question } from '../questions/readQuestion';
 import { isUsable } from './checkText';
@@ -11,9 +12,10 @@ import type { LanguageModel, ModelMessage } from './languageModel';
 import { groundingFor, systemPrompt } from './prompt';
 
 const entrySchema = z.object({
+  /** The user's words for it. Without them, a small model fills the list with anything. */
+  quote: z.string(),
+  symptomId: symptomIdSchema,
   date: z.string(),
-  flow: z.enum(FLOWS).nullable(),
-  symptomIds: z.array(symptomIdSchema).max(5),
 });
 
 const answerSchema = z.object({
@@ -45,15 +47,31 @@ function parseAnswer(content: string): z.infer<typeof receivedSchema> {
   }
 }
 
-function toProposals(entries: z.infer<typeof entrySchema>[], today: Day): ProposedLog[] {
-  const believable = entries.filter(
-    ({ date, flow, symptomIds }) =>
-      daySchema.safeParse(date).success &&
-      isWithin(date, firstRecentDay(today), today) &&
-      (flow || symptomIds.length > 0) &&
-      !symptomIds.some(isEvent),
+/** A wrong guess at one of these could upset or alarm. */
+const isAboutSex = (id: SymptomId) => isEvent(id) || id === 'high_libido' || id === 'low_libido';
+
+/** Keeps the entries that the message bears out: in words of their own, on a day that it names. */
+function toProposals(
+  entries: z.infer<typeof entrySchema>[],
+  { message, days }: Question,
+  today: Day,
+): ProposedLog[] {
+  const { first, last } = days ?? { first: today, last: today };
+  const isQuoted = (quote: string) =>
+    quote.trim() !== '' &&
+    message.toLowerCase().includes(quote.toLowerCase()) &&
+    entries.filter(other => other.quote === quote).length === 1;
+  const isNamedDay = (date: string) =>
+    isDay(date) && isWithin(date, first, earlierDay(last, today));
+
+  return gatherByDay(
+    entries
+      .filter(
+        ({ quote, symptomId, date }) =>
+          isQuoted(quote) && isNamedDay(date) && !isAboutSex(symptomId),
+      )
+      .map(({ symptomId, date }) => ({ date, symptomIds: [symptomId] })),
   );
-  return gatherByDay(believable.map(({ flow, ...entry }) => (flow ? { ...entry, flow } : entry)));
 }
 
 export async function askModel(
@@ -61,8 +79,8 @@ export async function askModel(
   question: Question,
   facts: Facts,
 ): Promise<ModelAnswer> {
-  // A question is not an entry, however sure a model is.
-  const mayProposeEntries = !question.isAsking;
+  // Only for how someone feels, put in words that the phrases do not know.
+  const mayProposeEntries = !question.isAsking && !question.article && question.says('health');
   const grounding = groundingFor(question, facts);
   const messages: ModelMessage[] = [
     { role: 'system', content: systemPrompt(grounding, mayProposeEntries) },
@@ -76,6 +94,6 @@ export async function askModel(
   return {
     text: isUsable(reply, grounding, facts) ? reply : undefined,
     emergency,
-    entries: mayProposeEntries ? toProposals(entries, facts.today) : [],
+    entries: mayProposeEntries ? toProposals(entries, question, facts.today) : [],
   };
 }

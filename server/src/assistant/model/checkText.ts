@@ -5,12 +5,15 @@ const LENGTH = { min: 20, max: 1200 };
 
 const FORBIDDEN = {
   linkOrMarkup: /[[\]<>`]|:\/\/|\bwww\.|\w\.(com|org|net|gov|io|uk)\b/i,
+  // A model that opens a quotation can close its JSON string by accident.
+  unfinished: /[^.!?)*_"”]$/,
+  gendered: /\b(wom[ae]n|girls?|ladies)\b/i,
   emoji: /\p{Extended_Pictographic}/u,
   dose: /\d\s*(mg|mcg|µg|g|ml|iu)\b|gram|calorie|tablets|capsules|\bdos(e|es|age)\b|every \S+( to \S+)? hours/i,
   reassurance:
     /\bsafe(r|st|ly)?\b|nothing to worry|no need to (worry|see)|(don't|do not) (worry|need to see)/i,
   diagnosis:
-    /\b(you (\w+ )?(have|suffer from|are suffering from)|sounds like|you've got) (an? )?(pms|depression|anxiety|migraine|\w+(itis|osis|emia))|diagnos(is is|ed with)/i,
+    /\b(you('re)? (\w+ ){0,2}(have|suffer from|suffering from|experiencing)|sounds like|you've got) (an? )?(pms|depression|anxiety|migraine|\w+(itis|osis|emia))|diagnos(is is|ed with)/i,
 };
 
 /** Questions on these subjects never reach a model, so it has no cause to raise them. */
@@ -39,6 +42,6 @@ export function isUsable(text: string, grounding: string, facts: Facts): boolean
     FORBIDDEN_SUBJECTS.some(says) ||
     inventsNumbers(text, grounding) ||
     (facts.pauseReason && predicts) ||
-    (facts.hideFertileWindow && says('fertility'))
+    (says('fertility') && (facts.hideFertileWindow || !readConcepts(grounding)('fertility')))
   );
 }

@@ -1,6 +1,6 @@
 import { CYCLE_PHASES, EXERCISE_TYPES, isEvent } from '@tidewren/core';
 import { phaseInsight, spellDay, symptomNoun, typicalInPhaseSentence } from '@tidewren/core';
-import { FLOWS, sentences, SYMPTOM_IDS, type Article } from '@tidewren/core';
+import { sentences, SYMPTOM_IDS, type Article } from '@tidewren/core';
 import { bullets, paragraphs } from '../answers/answer';
 import { periodStatus } from '../answers/periodDates';
 import { personalRemark } from '../answers/personalRemarks';
@@ -24,7 +24,7 @@ const FORMAT = `Answer in JSON:
 - "reply": your answer.
 - "emergency": "none", unless the message says that someone is in danger now: then "medical", "selfHarm" or "assault".`;
 
-const ENTRY_FORMAT = `- "entries": what the user says they had themselves, or []. Each has "date" (YYYY-MM-DD, never after today), "flow" (null, ${FLOWS.join(', ')}) and "symptomIds" (from: ${SYMPTOM_IDS.join(', ')}).`;
+const ENTRY_FORMAT = `- "entries": one for each symptom that the user says they had themselves, or []. Each has "quote" (their exact words for it), "symptomId" (one of: ${SYMPTOM_IDS.join(', ')}) and "date" (YYYY-MM-DD).`;
 
 /** Only words from the app's own lists. What a user typed into a log could name someone. */
 function describeLog(log: Facts['recentLogs'][number]): string[] {
@@ -77,5 +77,6 @@ export function groundingFor(question: Question, facts: Facts): string {
   ).replaceAll('**', '');
 }
 
+/** What never changes comes first, where an engine can cache it. */
 export const systemPrompt = (grounding: string, mayProposeEntries: boolean): string =>
-  paragraphs(RULES, grounding, mayProposeEntries ? `${FORMAT}\n${ENTRY_FORMAT}` : FORMAT);
+  paragraphs(RULES, mayProposeEntries ? `${FORMAT}\n${ENTRY_FORMAT}` : FORMAT, grounding);
