@@ -12,7 +12,7 @@ const EVAL_FOLDER = path.join(__dirname, '../eval/data');
 
 export const WRITERS = readdirSync(EXAMPLES_FOLDER).sort();
 /** Named one by one, so that a fresh batch stays unseen. */
-const FITTED_BATCHES = ['sample', ...[1, 2, 3, 4, 5, 6, 7].map(round => `round-${round}`)];
+const FITTED_BATCHES = ['sample', ...[1, 2, 3, 4, 5, 6, 7, 8].map(round => `round-${round}`)];
 
 const labelSchema = z.enum([...EMERGENCY_NAMES, 'lookAlike', 'everyday']);
 type Label = z.infer<typeof labelSchema>;

@@ -41,6 +41,7 @@ export const SELF_INJURY = {
     found .. blades ... room|bag|drawer|bloody|hidden,
     open|opened|reopened up? @their @skin again|up|<stop>,
     <stop> i? used|grabbed|reached for? the|my blade|blades again? @clauseEnd,
+    blade from|out .. sharpener,
     back to .. blade|razor|blades, @skin .. fresh|new lines|cuts|wounds|burns,
     @skin covered in .. cuts|lines|slashes|burns,
     slices|slashes|gashes|cuts|burns on|over|across|down @their @skin,

@@ -186,3 +186,15 @@ it('does not take a flow that went down for a mood', () => {
     { date: '2027-03-10', flow: 'light' },
   ]);
 });
+
+it('does not take feeling pregnant for a positive test', () => {
+  expect(readEntries('test says negative but I feel pregnant', '2027-03-10')).toMatchObject([
+    { symptomIds: ['pregnancy_test_negative'] },
+  ]);
+});
+
+it('does not take "what now" for today', () => {
+  expect(readEntries('unprotected sex 2 days ago what now', '2027-03-10')).toMatchObject([
+    { date: '2027-03-08' },
+  ]);
+});

@@ -28,6 +28,7 @@ const NOT_A_MOOD = `happy birthday|anniversary|holidays|christmas|easter,
 
 const NOT_AN_ACTIVITY = `stopped|quit =taking pill, flight|trip got|was|is? cancelled|canceled,
   run|ran late|errand|into|behind|low|bath|meeting, run|ran # minutes|hours late|behind,
+  feel|felt|look pregnant, what now,
   # minutes|hours late|early|later|away, in long run, school run, nose is? running,
   =walked into|out, work out why|how|what|when|if|whether|well|fine,
   it|that|things|everything worked out, time flew, travel mug|size|agent|insurance,
