@@ -14,11 +14,14 @@ interface NativeLibrary {
   platforms: Record<Platform, object | null>;
 }
 
-const IOS_ONLY = [
-  '@invertase/react-native-apple-authentication',
-  '@kingstinct/react-native-healthkit',
-  '@react-native-healthkit/core',
-];
+const LEFT_OUT: Record<Platform, string[]> = {
+  android: [
+    '@invertase/react-native-apple-authentication',
+    '@kingstinct/react-native-healthkit',
+    '@react-native-healthkit/core',
+  ],
+  ios: ['@zoontek/react-native-navigation-bar'],
+};
 
 const HERMES_BUILDS: Record<string, string> = {
   'darwin-arm64': 'osx-bin',
@@ -50,8 +53,7 @@ function refuse(heading: string, problems: string[]) {
 function checkAutolinking(platform: Platform) {
   const libraries = Object.values<NativeLibrary>(JSON.parse(reactNative('config')).dependencies);
   const isLinked = (library: NativeLibrary) => Boolean(library.platforms[platform]);
-  const belongs = (library: NativeLibrary) =>
-    platform === 'ios' || !IOS_ONLY.includes(library.name);
+  const belongs = (library: NativeLibrary) => !LEFT_OUT[platform].includes(library.name);
   refuse(
     `Wrongly linked or left out on ${platform}:`,
     libraries.filter(library => isLinked(library) !== belongs(library)).map(({ name }) => name),
