@@ -25,3 +25,7 @@ it('does not ask about a cycle that the user left out', () => {
 
   expect(findLongGaps(aHistory(START, [{ ...long, cycleLeftOut: true }, ...rest]))).toEqual([]);
 });
+
+it('does not take years without tracking for one forgotten period', () => {
+  expect(findLongGaps(aHistory('2027-03-10', periodsUpTo('2027-03-01', [28, 1043])))).toEqual([]);
+});

@@ -5,6 +5,9 @@ import type { CycleHistory } from './periods';
 
 const SUSPICIOUS_RATIO = 1.6;
 
+/** Any longer is a break in tracking, which one more period would not mend. */
+const LONGEST_GAP_TO_ASK_ABOUT = 150;
+
 export interface LongGap {
   cycle: Cycle;
   /** Where a forgotten period would most likely have started. */
@@ -18,7 +21,7 @@ export function findLongGaps(history: CycleHistory): LongGap[] {
     const others = cycles.filter(other => other !== cycle && other.exclusion === null);
     const usual =
       others.length > 0 ? median(others.map(other => other.length)) : history.defaultCycleLength;
-    return cycle.length / usual >= SUSPICIOUS_RATIO;
+    return cycle.length / usual >= SUSPICIOUS_RATIO && cycle.length <= LONGEST_GAP_TO_ASK_ABOUT;
   };
   return cycles
     .filter(isSuspicious)
