@@ -19,18 +19,12 @@ async function openChatWithFault(failure) {
   return phone;
 }
 
-// react-query watches an unanswered request for ever, which would keep Jest from exiting.
-let letReplyArrive;
-afterEach(async () => {
-  await letReplyArrive?.();
-});
-
 async function askSlowAssistant() {
   const phone = await openChat();
-  letReplyArrive = holdReplies('/chat', phone);
+  const letReplyArrive = holdReplies('/chat', phone);
   await say('What helps?');
   await waitFor(() => expect(phone.onServer().messages).toHaveLength(1));
-  return phone;
+  return { phone, letReplyArrive };
 }
 
 describe('a message', () => {
@@ -114,7 +108,7 @@ describe('with no answer', () => {
 
 describe('a late reply is dropped', () => {
   it('after the history was cleared', async () => {
-    await askSlowAssistant();
+    const { letReplyArrive } = await askSlowAssistant();
     await tap('Chat options');
     await tap('Clear history');
     await tap('Clear');
@@ -123,14 +117,14 @@ describe('a late reply is dropped', () => {
   });
 
   it('after an emergency, which it would push out of view', async () => {
-    await askSlowAssistant();
+    const { letReplyArrive } = await askSlowAssistant();
     await say('I have chest pain');
     await letReplyArrive();
     expect(screen.queryByText(ANSWER)).not.toBeOnTheScreen();
   });
 
   it('after signing out', async () => {
-    const phone = await askSlowAssistant();
+    const { phone, letReplyArrive } = await askSlowAssistant();
     await tap('Today');
     await tap('Settings');
     await tap('Sign out');
